@@ -1,0 +1,92 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+/** The app's layers, top first. A layer may import only the rows below its own. */
+const layers = [
+  ['navigation'],
+  ['screens'],
+  ['components'],
+  ['sync'],
+  ['store'],
+  ['data', 'api'],
+  ['lib'],
+  ['spelling'],
+];
+
+const zones = [
+  ...layers.flatMap((row, index) =>
+    row.map((layer) => ({
+      target: `./src/${layer}`,
+      from: [
+        ...layers
+          .slice(0, index + 1)
+          .flat()
+          .filter((other) => other !== layer)
+          .map((other) => `./src/${other}`),
+        './server',
+        './App.tsx',
+      ],
+      message: 'Imports point down the layers only: see docs/architecture.md.',
+    })),
+  ),
+  {
+    target: './server',
+    from: './src',
+    except: ['./spelling'],
+    message: 'The server shares only src/spelling.',
+  },
+];
+
+const tests = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+const notInHermes = 'Hermes, the engine on phones, lacks this.';
+
+module.exports = defineConfig([
+  { ignores: ['dist/', 'ios/', 'android/', '.expo/', 'storybook-static/', 'test-results/'] },
+  expo,
+  {
+    files: ['*.js', 'scripts/**', 'bin/**', 'server/**', 'bench/**', ...tests],
+    languageOptions: { globals: globals.node },
+  },
+  { files: tests, languageOptions: { globals: globals.jest } },
+  {
+    files: ['src/**', 'server/**'],
+    ignores: tests,
+    rules: { 'import/no-restricted-paths': ['error', { zones }] },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}', 'server/**/*.ts', 'App.tsx'],
+    ignores: tests,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['src/**', 'App.tsx'],
+    ignores: [...tests, '**/*.web.{ts,tsx}'],
+    rules: {
+      'no-restricted-globals': ['error', { name: 'crypto', message: notInHermes }],
+      'no-restricted-properties': [
+        'error',
+        ...['Segmenter', 'DisplayNames', 'PluralRules', 'Locale'].map((property) => ({
+          object: 'Intl',
+          property,
+          message: notInHermes,
+        })),
+        { property: 'toSorted', message: notInHermes },
+      ],
+      'no-restricted-syntax': ['error', { selector: 'Literal[regex.flags=/v/]', message: notInHermes }],
+    },
+  },
+  {
+    files: ['src/spelling/**'],
+    ignores: tests,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^(react|expo|node:)', message: 'Rules are pure: no React and no I/O.' }] },
+      ],
+    },
+  },
+]);

@@ -1,0 +1,42 @@
+const compiledPackages = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify',
+  'immer',
+  'react-redux',
+  'lucide-react-native',
+  'standard-navigation',
+];
+
+/** Screens (`*.test.tsx`) run once under each phone's preset. */
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/src/**/*.test.tsx'],
+  setupFiles: ['<rootDir>/test/phoneSetup.js'],
+  transformIgnorePatterns: [`/node_modules/(?!(${compiledPackages.join('|')}))`],
+  moduleNameMapper: {
+    '^react-native-draggable-flatlist$':
+      '<rootDir>/node_modules/react-native-draggable-flatlist/src/index.tsx',
+    '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'rules',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/src/**/*.test.ts'],
+      // Sync is tested against the real server, by `npm run test:server`.
+      testPathIgnorePatterns: ['<rootDir>/src/sync/'],
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};
