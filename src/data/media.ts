@@ -1,0 +1,23 @@
+import type { Database } from './database';
+
+/** An image or a recording. Its key is the SHA-256 of its bytes, in hex. */
+export type MediaFile = { key: string; mimeType: string; bytes: Uint8Array };
+
+export function saveMedia(db: Database, { key, mimeType, bytes }: MediaFile): Promise<void> {
+  return db.write(async (tx) => {
+    await tx.run(
+      `INSERT INTO media (key, mimeType, storedAt, bytes) VALUES (?, ?, ?, ?)
+       ON CONFLICT (key) DO UPDATE SET storedAt = excluded.storedAt`,
+      [key, mimeType, db.now(), bytes],
+    );
+    tx.announce({ table: 'media' });
+  });
+}
+
+/** Resolves to null for a file that has not reached this device yet. */
+export async function readMedia(db: Database, key: string): Promise<MediaFile | null> {
+  const [file] = await db.read((sql) =>
+    sql.all<MediaFile>('SELECT key, mimeType, bytes FROM media WHERE key = ?', [key]),
+  );
+  return file ?? null;
+}

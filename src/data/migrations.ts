@@ -1,0 +1,56 @@
+import { RuleError } from '../spelling/fields';
+import type { Driver } from './database';
+
+/**
+ * Parent ids have no foreign keys: sync may deliver a child before its parent.
+ * `dirty` and `lastSyncedAt` are the row's sync state, so an edit and its mark are one write.
+ */
+const SYNCED = `
+  id TEXT PRIMARY KEY, ownerId TEXT NOT NULL, updatedAt INTEGER NOT NULL, deletedAt INTEGER,
+  dirty INTEGER NOT NULL, lastSyncedAt INTEGER`;
+
+/** Entry N takes a database from format N to N + 1. Never edit a released entry: add another. */
+const MIGRATIONS: readonly string[] = [
+  `
+  CREATE TABLE profiles (${SYNCED}, name TEXT NOT NULL, colour TEXT NOT NULL, createdAt INTEGER NOT NULL);
+
+  CREATE TABLE lists (${SYNCED}, title TEXT NOT NULL, languageTag TEXT NOT NULL, weekLabel TEXT,
+    sourceShareCode TEXT, version INTEGER NOT NULL, createdAt INTEGER NOT NULL);
+
+  CREATE TABLE words (${SYNCED}, listId TEXT NOT NULL, position INTEGER NOT NULL, text TEXT NOT NULL,
+    gradeLevel INTEGER NOT NULL, phrase TEXT, imageKey TEXT, audioKey TEXT,
+    antonyms TEXT NOT NULL, synonyms TEXT NOT NULL, notes TEXT);
+  CREATE INDEX wordsInList ON words (listId, deletedAt, position, gradeLevel);
+  CREATE INDEX wordsByText ON words (listId, text, deletedAt);
+
+  CREATE TABLE attempts (${SYNCED}, listId TEXT NOT NULL, profileId TEXT NOT NULL, startedAt INTEGER NOT NULL,
+    finishedAt INTEGER, status TEXT NOT NULL, total INTEGER NOT NULL, correct INTEGER NOT NULL);
+  CREATE INDEX attemptsOfList ON attempts (listId, profileId);
+  CREATE INDEX attemptsOfProfile ON attempts (profileId, finishedAt);
+
+  CREATE TABLE answers (${SYNCED}, attemptId TEXT NOT NULL, wordId TEXT NOT NULL, position INTEGER NOT NULL,
+    word TEXT NOT NULL, typed TEXT NOT NULL, isCorrect INTEGER NOT NULL, answeredAt INTEGER NOT NULL);
+  CREATE INDEX answersOfAttempt ON answers (attemptId, position);
+
+  CREATE TABLE activityResults (${SYNCED}, listId TEXT NOT NULL, profileId TEXT NOT NULL, kind TEXT NOT NULL,
+    score INTEGER NOT NULL, maxScore INTEGER NOT NULL, durationSec INTEGER NOT NULL, finishedAt INTEGER NOT NULL);
+  CREATE INDEX activityResultsOfList ON activityResults (listId);
+  CREATE INDEX activityResultsOfProfile ON activityResults (profileId, finishedAt);
+
+  CREATE TABLE quizPlans (
+    attemptId TEXT PRIMARY KEY REFERENCES attempts (id) ON DELETE CASCADE, wordIds TEXT NOT NULL);
+
+  CREATE TABLE media (key TEXT PRIMARY KEY, mimeType TEXT NOT NULL, storedAt INTEGER NOT NULL, bytes BLOB NOT NULL);
+  `,
+];
+
+export async function migrate(driver: Driver): Promise<void> {
+  const [stored] = await driver.all<{ user_version: number }>('PRAGMA user_version');
+  const format = stored?.user_version ?? 0;
+  if (format > MIGRATIONS.length) {
+    throw new RuleError('Your lists were saved by a newer Spelling Quiz. Update the app to open them.');
+  }
+  for (const [index, script] of MIGRATIONS.entries()) {
+    if (index >= format) await driver.exec(`BEGIN; ${script}; PRAGMA user_version = ${index + 1}; COMMIT`);
+  }
+}

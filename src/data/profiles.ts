@@ -1,0 +1,35 @@
+import { RuleError } from '../spelling/fields';
+import type { StudentProfile } from '../spelling/model';
+import type { Scope } from './database';
+import { deleteRows, findRow, newRow, saveRows, selectRows } from './rows';
+
+export type ProfileDetails = Pick<StudentProfile, 'name' | 'colour'>;
+
+export function readProfiles({ db, ownerId }: Scope): Promise<StudentProfile[]> {
+  return db.read((sql) =>
+    selectRows(sql, 'profiles', 'ownerId = ? AND deletedAt IS NULL ORDER BY name COLLATE NOCASE, id', [
+      ownerId,
+    ]),
+  );
+}
+
+/** Resolves to the new profile's id. */
+export function createProfile(scope: Scope, details: ProfileDetails): Promise<string> {
+  return scope.db.write(async (tx) => {
+    const profile = { ...details, ...newRow(scope), createdAt: scope.db.now() };
+    await saveRows(scope, tx, 'profiles', [profile]);
+    return profile.id;
+  });
+}
+
+export function updateProfile(scope: Scope, id: string, details: ProfileDetails): Promise<void> {
+  return scope.db.write(async (tx) => {
+    const profile = await findRow(scope, tx, 'profiles', id);
+    if (!profile) throw new RuleError('This profile has been deleted');
+    await saveRows(scope, tx, 'profiles', [{ ...profile, ...details }]);
+  });
+}
+
+export function deleteProfile(scope: Scope, id: string): Promise<void> {
+  return scope.db.write((tx) => deleteRows(scope, tx, 'profiles', [id]));
+}

@@ -1,0 +1,108 @@
+import type { ZodMiniType } from 'zod/mini';
+
+import { enforce } from '../spelling/fields';
+import { PARENT_LINKS, rowSchemas, type Row, type TableName, type Word } from '../spelling/model';
+import type { Scope, Sql, SqlValue, Transaction } from './database';
+
+const DECODERS: Record<string, Record<string, (stored: SqlValue) => unknown>> = {
+  words: {
+    antonyms: (stored) => JSON.parse(String(stored)),
+    synonyms: (stored) => JSON.parse(String(stored)),
+  },
+  answers: { isCorrect: Boolean },
+};
+
+export function columnsOf(table: TableName): string[] {
+  return Object.keys(rowSchemas[table].shape);
+}
+
+/** Reads whole rows. `clause` is the SQL that follows WHERE. */
+export async function selectRows<Table extends TableName>(
+  sql: Sql,
+  table: Table,
+  clause: string,
+  params: readonly SqlValue[] = [],
+): Promise<Row<Table>[]> {
+  const rows = await sql.all<Record<string, unknown>>(
+    `SELECT ${columnsOf(table).join(', ')} FROM ${table} WHERE ${clause}`,
+    params,
+  );
+  for (const [column, decode] of Object.entries(DECODERS[table] ?? {})) {
+    for (const row of rows) row[column] = decode(row[column] as SqlValue);
+  }
+  return rows as Row<Table>[];
+}
+
+/** Inserts or replaces rows as they are given, in one statement however many there are. */
+export async function putRows<Table extends TableName>(
+  tx: Transaction,
+  ownerId: string,
+  table: Table,
+  rows: readonly Row<Table>[],
+  { dirty }: { dirty: boolean },
+): Promise<void> {
+  const columns = columnsOf(table);
+  await tx.run(
+    `INSERT INTO ${table} (ownerId, dirty, ${columns.join(', ')})
+     SELECT ?, ?, ${columns.map((column) => `value ->> '${column}'`).join(', ')} FROM json_each(?) WHERE true
+     ON CONFLICT (id) DO UPDATE SET ${['dirty', ...columns].map((column) => `${column} = excluded.${column}`).join(', ')}
+     WHERE ownerId = excluded.ownerId`,
+    [ownerId, Number(dirty), JSON.stringify(rows)],
+  );
+  tx.announce(table === 'words' ? { table, words: rows as readonly Word[] } : { table });
+}
+
+/** The sync fields of a row that has never been saved. */
+export function newRow({ db }: Scope): Pick<Row, 'id' | 'updatedAt' | 'deletedAt'> {
+  return { id: db.newId(), updatedAt: 0, deletedAt: null };
+}
+
+/**
+ * Saves the user's edits: checks each row, marks it dirty and stamps it. The stamp is later than the
+ * row's last one even on a slow clock, so an edit made after seeing a row always beats that row.
+ */
+export async function saveRows<Table extends TableName>(
+  { db, ownerId }: Scope,
+  tx: Transaction,
+  table: Table,
+  rows: readonly Row<Table>[],
+): Promise<Row<Table>[]> {
+  const schema = rowSchemas[table] as ZodMiniType as ZodMiniType<Row<Table>>;
+  const now = db.now();
+  const stamped = rows.map((row) => enforce(schema, { ...row, updatedAt: Math.max(now, row.updatedAt + 1) }));
+  await putRows(tx, ownerId, table, stamped, { dirty: true });
+  return stamped;
+}
+
+/** Soft-deletes rows and all that belongs to them. */
+export async function deleteRows(
+  scope: Scope,
+  tx: Transaction,
+  table: TableName,
+  ids: readonly string[],
+  column = 'id',
+): Promise<void> {
+  const now = scope.db.now();
+  const deleted = await tx.all<{ id: string }>(
+    `UPDATE ${table} SET deletedAt = ?, updatedAt = max(?, updatedAt + 1), dirty = 1
+     WHERE ${column} IN (SELECT value FROM json_each(?)) AND ownerId = ? AND deletedAt IS NULL RETURNING id`,
+    [now, now, JSON.stringify(ids), scope.ownerId],
+  );
+  if (deleted.length === 0) return;
+  tx.announce({ table });
+  const deletedIds = deleted.map((row) => row.id);
+  for (const link of PARENT_LINKS) {
+    if (link.parent === table) await deleteRows(scope, tx, link.child, deletedIds, link.column);
+  }
+}
+
+/** The owner's row with this id, unless it is deleted. */
+export async function findRow<Table extends TableName>(
+  { ownerId }: Scope,
+  sql: Sql,
+  table: Table,
+  id: string,
+): Promise<Row<Table> | null> {
+  const [row] = await selectRows(sql, table, 'id = ? AND ownerId = ? AND deletedAt IS NULL', [id, ownerId]);
+  return row ?? null;
+}

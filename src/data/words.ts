@@ -1,0 +1,107 @@
+import { RuleError } from '../spelling/fields';
+import { LIMITS } from '../spelling/limits';
+import type { NewWord, Word, WordContent } from '../spelling/model';
+import { tidyWord } from '../spelling/text';
+import { POSITION_STEP, positionsAfterMove } from '../spelling/wordOrder';
+import type { Scope, Sql, Transaction } from './database';
+import { deleteRows, findRow, newRow, saveRows, selectRows } from './rows';
+
+export const LIST_GONE = 'This list has been deleted';
+
+const NO_EXTRAS = { phrase: null, imageKey: null, audioKey: null, antonyms: [], synonyms: [], notes: null };
+
+export function selectWords({ ownerId }: Scope, sql: Sql, listId: string): Promise<Word[]> {
+  return selectRows(sql, 'words', 'listId = ? AND deletedAt IS NULL AND ownerId = ? ORDER BY position, id', [
+    listId,
+    ownerId,
+  ]);
+}
+
+export function readWords(scope: Scope, listId: string): Promise<Word[]> {
+  return scope.db.read((sql) => selectWords(scope, sql, listId));
+}
+
+/** Throws unless the list can take these spellings and `growth` more words. Resolves to the next free position. */
+async function admit(
+  scope: Scope,
+  sql: Sql,
+  listId: string,
+  texts: string[],
+  growth: number,
+): Promise<number> {
+  const inList = 'FROM words WHERE listId = lists.id AND deletedAt IS NULL';
+  const [list] = await sql.all<{ size: number; last: number | null; repeated: string | null }>(
+    `SELECT (SELECT count(*) ${inList}) AS size, (SELECT max(position) ${inList}) AS last,
+       (SELECT value FROM json_each(?) AS added WHERE EXISTS (SELECT 1 ${inList} AND text = added.value)) AS repeated
+     FROM lists WHERE id = ? AND ownerId = ? AND deletedAt IS NULL`,
+    [JSON.stringify(texts.map(tidyWord)), listId, scope.ownerId],
+  );
+  if (!list) throw new RuleError(LIST_GONE);
+  if (list.repeated !== null) throw new RuleError(`“${list.repeated}” is already in this list`);
+  if (growth > 0 && list.size + growth > LIMITS.wordsPerList) {
+    throw new RuleError(`A list can hold at most ${LIMITS.wordsPerList.toLocaleString('en')} words`);
+  }
+  return list.last === null ? 0 : list.last + POSITION_STEP;
+}
+
+export async function appendWords(
+  scope: Scope,
+  tx: Transaction,
+  listId: string,
+  words: readonly NewWord[],
+): Promise<Word[]> {
+  const texts = words.map((word) => word.text);
+  const first = await admit(scope, tx, listId, texts, words.length);
+  const rows = words.map((word, index) => ({
+    ...NO_EXTRAS,
+    ...word,
+    ...newRow(scope),
+    listId,
+    position: first + index * POSITION_STEP,
+  }));
+  return saveRows(scope, tx, 'words', rows);
+}
+
+/** Adds all the words to the end of the list, or none of them. */
+export function addWords(scope: Scope, listId: string, words: readonly NewWord[]): Promise<Word[]> {
+  return scope.db.write((tx) => appendWords(scope, tx, listId, words));
+}
+
+export function updateWord(scope: Scope, id: string, content: Partial<WordContent>): Promise<void> {
+  return scope.db.write(async (tx) => {
+    const word = await findRow(scope, tx, 'words', id);
+    if (!word) throw new RuleError('This word has been deleted');
+    const text = tidyWord(content.text ?? word.text);
+    if (text !== word.text) await admit(scope, tx, word.listId, [text], 0);
+    await saveRows(scope, tx, 'words', [{ ...word, ...content }]);
+  });
+}
+
+export function moveWord(scope: Scope, listId: string, id: string, index: number): Promise<void> {
+  return scope.db.write(async (tx) => {
+    const words = await selectWords(scope, tx, listId);
+    const positions = new Map(positionsAfterMove(words, id, index).map((word) => [word.id, word.position]));
+    const moved = words.flatMap((word) => {
+      const position = positions.get(word.id) ?? word.position;
+      return position === word.position ? [] : [{ ...word, position }];
+    });
+    await saveRows(scope, tx, 'words', moved);
+  });
+}
+
+export function deleteWords(scope: Scope, ids: readonly string[]): Promise<void> {
+  return scope.db.write((tx) => deleteRows(scope, tx, 'words', ids));
+}
+
+/** Undoes a delete: the word returns to its old place. */
+export function restoreWord(scope: Scope, id: string): Promise<void> {
+  return scope.db.write(async (tx) => {
+    const [word] = await selectRows(tx, 'words', 'id = ? AND ownerId = ? AND deletedAt IS NOT NULL', [
+      id,
+      scope.ownerId,
+    ]);
+    if (!word) return;
+    await admit(scope, tx, word.listId, [word.text], 1);
+    await saveRows(scope, tx, 'words', [{ ...word, deletedAt: null }]);
+  });
+}

@@ -1,0 +1,21 @@
+const MINUTE = 60_000;
+const DAY = 24 * 60 * MINUTE;
+
+/** Every limit that the app and the server share. Text lengths count letters (grapheme clusters). */
+export const LIMITS = {
+  profileName: 40,
+  title: 80,
+  weekLabel: 40,
+  word: 40,
+  phrase: 200,
+  notes: 500,
+  relatedWords: 10,
+  typedAnswer: 100,
+  topGrade: 12,
+  wordsPerList: 1000,
+  pasteBytes: 500_000,
+  recordingSeconds: 15,
+  abandonAfterMs: 30 * MINUTE,
+  purgeAfterMs: 30 * DAY,
+  definitionCacheMs: 30 * DAY,
+} as const;

@@ -1,0 +1,116 @@
+import * as z from 'zod/mini';
+
+import { fields } from './fields';
+
+const id = z.uuid();
+const count = z.int().check(z.gte(0));
+/** Milliseconds since 1970, UTC. */
+const time = count;
+
+/** What every synced row has. Its owner is not part of it: the database that holds the row records that. */
+const synced = { id, updatedAt: time, deletedAt: z.nullable(time) };
+
+export const profileSchema = z.object({
+  ...synced,
+  name: fields.profileName,
+  colour: fields.colour,
+  createdAt: time,
+});
+
+export const listSchema = z.object({
+  ...synced,
+  title: fields.title,
+  languageTag: fields.languageTag,
+  weekLabel: z.nullable(fields.weekLabel),
+  sourceShareCode: z.nullable(fields.shareCode),
+  version: count,
+  createdAt: time,
+});
+
+export const wordSchema = z.object({
+  ...synced,
+  listId: id,
+  /** Positions are spaced apart, so that moving a word changes that word alone. */
+  position: z.int(),
+  text: fields.word,
+  gradeLevel: fields.gradeLevel,
+  phrase: z.nullable(fields.phrase),
+  imageKey: z.nullable(fields.mediaKey),
+  audioKey: z.nullable(fields.mediaKey),
+  antonyms: fields.relatedWords,
+  synonyms: fields.relatedWords,
+  notes: z.nullable(fields.notes),
+});
+
+export const attemptSchema = z.object({
+  ...synced,
+  listId: id,
+  profileId: id,
+  startedAt: time,
+  finishedAt: z.nullable(time),
+  status: z.enum(['inProgress', 'completed', 'abandoned']),
+  total: count,
+  correct: count,
+});
+
+export const answerSchema = z.object({
+  ...synced,
+  attemptId: id,
+  wordId: id,
+  position: count,
+  /** The word as it was asked, so that editing the list does not rewrite history. */
+  word: fields.word,
+  /** Empty for "I don't know". */
+  typed: fields.typedAnswer,
+  isCorrect: z.boolean(),
+  answeredAt: time,
+});
+
+export const ACTIVITY_KINDS = ['wordSearch', 'scramble', 'alphabetize', 'matching', 'missingLetter'] as const;
+
+export const activityResultSchema = z.object({
+  ...synced,
+  listId: id,
+  profileId: id,
+  kind: z.enum(ACTIVITY_KINDS),
+  score: count,
+  maxScore: count,
+  durationSec: count,
+  finishedAt: time,
+});
+
+/** The synced tables, parents before children. */
+export const rowSchemas = {
+  profiles: profileSchema,
+  lists: listSchema,
+  words: wordSchema,
+  attempts: attemptSchema,
+  answers: answerSchema,
+  activityResults: activityResultSchema,
+};
+
+export type TableName = keyof typeof rowSchemas;
+export type Row<Table extends TableName = TableName> = z.infer<(typeof rowSchemas)[Table]>;
+export const TABLES = Object.keys(rowSchemas) as TableName[];
+
+/** Deleting a row deletes the rows that point to it through these columns. */
+export const PARENT_LINKS: readonly { child: TableName; column: string; parent: TableName }[] = [
+  { child: 'words', column: 'listId', parent: 'lists' },
+  { child: 'attempts', column: 'listId', parent: 'lists' },
+  { child: 'attempts', column: 'profileId', parent: 'profiles' },
+  { child: 'activityResults', column: 'listId', parent: 'lists' },
+  { child: 'activityResults', column: 'profileId', parent: 'profiles' },
+  { child: 'answers', column: 'attemptId', parent: 'attempts' },
+];
+
+export type StudentProfile = Row<'profiles'>;
+export type SpellingList = Row<'lists'>;
+export type Word = Row<'words'>;
+export type Attempt = Row<'attempts'>;
+export type AttemptAnswer = Row<'answers'>;
+export type ActivityResult = Row<'activityResults'>;
+export type ActivityKind = ActivityResult['kind'];
+
+/** What an author supplies for a word. */
+export type WordContent = Omit<Word, keyof typeof synced | 'listId' | 'position'>;
+export type NewWord = Pick<WordContent, 'text' | 'gradeLevel'> & Partial<WordContent>;
