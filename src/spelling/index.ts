@@ -1,0 +1,3 @@
+export { alignLetters } from './alignment';
+export { isCorrect } from './marking';
+export { parseWordList } from './paste/parseWordList';
