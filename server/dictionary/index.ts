@@ -1,18 +1,16 @@
-import { openWordNet, type WordNet } from './wordnet';
+import { openDictionary, type Dictionary } from './dictionary';
+import type { Definition } from './entries';
 
-export type Definition = { text: string; partOfSpeech: string };
+export type { Definition };
 
-let opening: Promise<WordNet> | undefined;
+let opening: Promise<Dictionary> | undefined;
 
-/** Up to three definitions, commonest first; none for an unknown word. */
+/** Up to three definitions fit for a child, commonest first; none for an unknown or unsuitable word. */
 export async function lookUpDefinitions(word: string): Promise<Definition[]> {
-  const wordnet = await (opening ??= openWordNet());
-  return wordnet
-    .senses(word.trim().toLowerCase())
-    .sort((a, b) => b.count - a.count || a.position - b.position)
-    .slice(0, 3)
-    .map(({ synset: { gloss, wordClass } }) => ({
-      text: gloss.charAt(0).toUpperCase() + gloss.slice(1),
-      partOfSpeech: wordClass,
-    }));
+  opening ??= openDictionary().catch((error: unknown) => {
+    // A failed read, such as too many open files, must not outlast its cause.
+    opening = undefined;
+    throw error;
+  });
+  return (await opening)(word);
 }

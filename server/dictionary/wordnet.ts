@@ -12,6 +12,8 @@ export type Synset = Address & {
   /** The lexicographer file: a broad subject such as animals or people. */
   file: number;
   words: string[];
+  /** An adjective that is filed under a broader one. */
+  isSatellite: boolean;
   /** `source` counts from 1 into `words`, and is 0 when the pointer is about them all. */
   pointers: (Address & { symbol: string; source: number })[];
   /** Without the example sentences. */
@@ -31,8 +33,13 @@ export type Sense = {
 
 export type WordNet = {
   senses: (lemma: string) => Sense[];
-  follow: (synset: Synset, ...symbols: string[]) => Synset[];
+  /** The broader meanings: a hypernym, the class of an instance, or the head of an adjective cluster. */
+  parents: (synset: Synset) => Synset[];
+  /** Usage labels, such as "slang" or "ethnic slur". */
+  labels: (sense: Sense) => string[];
 };
+
+export const PEOPLE_FILE = 18;
 
 const NEWLINE = 10;
 const classByLetter: Record<string, WordClass> = { n: 'noun', v: 'verb', a: 'adjective', r: 'adverb' };
@@ -60,9 +67,18 @@ function linesStartingWith(file: Buffer, prefix: string): string[] {
   return lines;
 }
 
+function withoutExamples(text: string): string {
+  return text
+    .replace(/\s*\((?:as in|e\.g\.,?) "[^)]*\)/g, '')
+    .replace(/[;:,(]?\s*(?:(?:as in|e\.g\.)[,:]?\s*)?".*|; ;.*|; - .*/, '')
+    .replace(/[\s;:,]+$/, '')
+    .replaceAll('`', "'")
+    .trim();
+}
+
 function parseSynset(line: string, address: Address): Synset {
   const [head = '', text = ''] = line.split(' | ');
-  const [, file, , wordCount = '', ...fields] = head.split(' ');
+  const [, file, type, wordCount = '', ...fields] = head.split(' ');
   const words = fields
     .splice(0, 2 * parseInt(wordCount, 16))
     .filter((_, index) => index % 2 === 0)
@@ -72,8 +88,9 @@ function parseSynset(line: string, address: Address): Synset {
     const source = parseInt(ends.slice(0, 2), 16);
     return { symbol, offset: Number(offset), wordClass: classByLetter[letter]!, source };
   });
-  const gloss = text.replace(/[;:]\s*(e\.g\.,?\s*)?".*/, '').replace(/[\s;:,]+$/, '');
-  return { wordClass: address.wordClass, offset: address.offset, file: Number(file), words, pointers, gloss };
+  const gloss = withoutExamples(text);
+  const { wordClass, offset } = address;
+  return { wordClass, offset, file: Number(file), words, isSatellite: type === 's', pointers, gloss };
 }
 
 export async function openWordNet(): Promise<WordNet> {
@@ -99,7 +116,13 @@ export async function openWordNet(): Promise<WordNet> {
         const spelling = spellings.includes(lemma) ? lemma : (spellings[0] ?? lemma);
         return { spelling, position: Number(position), count: Number(count), synset };
       }),
-    follow: (synset, ...symbols) =>
-      synset.pointers.filter(({ symbol }) => symbols.includes(symbol)).map(synsetAt),
+    parents: ({ pointers, isSatellite }) =>
+      pointers
+        .filter(({ symbol }) => symbol.startsWith('@') || (isSatellite && symbol === '&'))
+        .map(synsetAt),
+    labels: ({ synset, spelling }) =>
+      synset.pointers
+        .filter(({ symbol, source }) => symbol === ';u' && (!source || synset.words[source - 1] === spelling))
+        .map((pointer) => synsetAt(pointer).words[0]!),
   };
 }

@@ -1,0 +1,77 @@
+import type { WordClass, WordNet } from './wordnet';
+
+export type Lemmatizer = (typeof import('wink-lemmatizer'))['default'];
+
+/** A headword that a written word may be an inflection of. */
+export type Base = { lemma: string; wordClass: WordClass };
+
+const americanisms: [RegExp, string][] = [
+  [/(?<=\w{2})our/, 'or'],
+  [/(?<=[bt])re(?=s?$)/, 'er'],
+  [/(?<=\w{3}[iy])s(?=e|ing|ation|able)/, 'z'],
+  [/(?<=\w{3})ll(?=ed|ing|er|ous)/, 'l'],
+  [/(?<=[cf]en)ce$/, 'se'],
+  [/ogue$/, 'og'],
+  [/mme$/, 'm'],
+];
+
+/** The word as WordNet's keys have it, apart from capitals: straight marks and no accents. */
+export function plainSpelling(word: string): string {
+  return word
+    .replace(/[‘’ʼ`´]/g, "'")
+    .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
+    .replace(/\p{Pd}/gu, '-')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** A guess, which callers check against WordNet. */
+export function americanSpelling(word: string): string {
+  return americanisms.reduce((result, [british, american]) => result.replace(british, american), word);
+}
+
+/** The ways in which the dictionary might hold the word, likeliest first. */
+export function spellingsToTry(word: string): string[] {
+  const bare = word.replace(/[.!?,]+$/, '');
+  const joined = ['-', ' ', ''].map((joint) => bare.replace(/[- ]/g, joint));
+  return [...new Set([word, bare, ...joined, americanSpelling(bare), bare.replace(/'s?$/, '')])];
+}
+
+function lemmaOf(word: string, wordClass: keyof Lemmatizer, lemmatizer: Lemmatizer): string {
+  const lemma = lemmatizer[wordClass](word);
+  // The lemmatiser takes "hoped" for "hop", but a one-syllable stem like that would double its last letter.
+  const lostItsE =
+    /^(?:qu|[^aeiou])*[aeiou][^aeiouwxy]$/.test(lemma) && /^(ed|ing|er|est)$/.test(word.slice(lemma.length));
+  return lostItsE && word.startsWith(lemma) ? `${lemma}e` : lemma;
+}
+
+/** Endings that only look like inflections: "boss" is not a plural, nor "seed" the past of "see". */
+function isLookalike(word: string, { lemma, wordClass }: Base, wordnet: WordNet): boolean {
+  const isThing = wordnet
+    .senses(word)
+    .some(({ synset, spelling }) => synset.wordClass === 'noun' && spelling === word);
+  if (!isThing) return false;
+  if (wordClass !== 'adjective') return /ss$|^.{0,2}e?ed$/.test(word) && word.startsWith(lemma);
+  // Only a quality that comes in degrees has a comparative: "lighter", but not "owner".
+  return !wordnet
+    .senses(lemma)
+    .some(
+      ({ synset, position }) =>
+        position === 1 &&
+        synset.wordClass === 'adjective' &&
+        synset.pointers.some(({ symbol }) => symbol === '='),
+    );
+}
+
+/** In a phrase, either end may be inflected: "ice creams", "gave up", "mothers-in-law". */
+export function basesOf(word: string, lemmatizer: Lemmatizer, wordnet: WordNet): Base[] {
+  return (['noun', 'verb', 'adjective'] as const).flatMap((wordClass) => {
+    const lemmas = [/^[a-z]+/, /[a-z]+$/].map((end) =>
+      word.replace(end, (part) => lemmaOf(part, wordClass, lemmatizer)),
+    );
+    return [...new Set(lemmas)]
+      .map((lemma) => ({ lemma, wordClass }))
+      .filter((base) => base.lemma !== word && !isLookalike(word, base, wordnet));
+  });
+}
