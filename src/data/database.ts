@@ -12,8 +12,8 @@ export type Sql = {
 /** One SQLite connection. */
 export type Driver = Sql & { exec(script: string): Promise<void> };
 
-/** What a commit changed. `words` spares readers from loading a long list again. */
-export type Change = { table: TableName | 'media'; words?: readonly Word[] };
+/** What a commit changed. `words` spares readers from loading a long list again; `pulled` rows came from the server. */
+export type Change = { table: TableName | 'media'; words?: readonly Word[]; pulled?: true };
 
 export type Transaction = Sql & { announce(change: Change): void };
 

@@ -1,4 +1,4 @@
-import type { Database } from './database';
+import type { Database, Scope } from './database';
 
 /** An image or a recording. Its key is the SHA-256 of its bytes, in hex. */
 export type MediaFile = { key: string; mimeType: string; bytes: Uint8Array };
@@ -20,4 +20,15 @@ export async function readMedia(db: Database, key: string): Promise<MediaFile | 
     sql.all<MediaFile>('SELECT key, mimeType, bytes FROM media WHERE key = ?', [key]),
   );
   return file ?? null;
+}
+
+/** The files that the owner's words use and this device lacks. */
+export async function readMissingMediaKeys({ db, ownerId }: Scope): Promise<string[]> {
+  const missing = (column: string): string =>
+    `SELECT ${column} AS key FROM words WHERE ${column} IS NOT NULL AND ownerId = ? AND deletedAt IS NULL
+       AND NOT EXISTS (SELECT 1 FROM media WHERE media.key = ${column})`;
+  const rows = await db.read((sql) =>
+    sql.all<{ key: string }>(`${missing('imageKey')} UNION ${missing('audioKey')}`, [ownerId, ownerId]),
+  );
+  return rows.map((row) => row.key);
 }

@@ -9,6 +9,11 @@ const SYNCED = `
   id TEXT PRIMARY KEY, ownerId TEXT NOT NULL, updatedAt INTEGER NOT NULL, deletedAt INTEGER,
   dirty INTEGER NOT NULL, lastSyncedAt INTEGER`;
 
+/** Partial, so that looking for work to sync or purge costs the same however many rows there are. */
+const syncIndexes = (table: string): string => `
+  CREATE INDEX ${table}ToPush ON ${table} (ownerId, id) WHERE dirty = 1;
+  CREATE INDEX ${table}ToPurge ON ${table} (deletedAt) WHERE deletedAt IS NOT NULL;`;
+
 /** Entry N takes a database from format N to N + 1. Never edit a released entry: add another. */
 const MIGRATIONS: readonly string[] = [
   `
@@ -41,6 +46,14 @@ const MIGRATIONS: readonly string[] = [
     attemptId TEXT PRIMARY KEY REFERENCES attempts (id) ON DELETE CASCADE, wordIds TEXT NOT NULL);
 
   CREATE TABLE media (key TEXT PRIMARY KEY, mimeType TEXT NOT NULL, storedAt INTEGER NOT NULL, bytes BLOB NOT NULL);
+  CREATE INDEX wordsWithImage ON words (imageKey, ownerId, deletedAt) WHERE imageKey IS NOT NULL;
+  CREATE INDEX wordsWithAudio ON words (audioKey, ownerId, deletedAt) WHERE audioKey IS NOT NULL;
+
+  CREATE TABLE definitionCache (word TEXT NOT NULL, languageTag TEXT NOT NULL, definitions TEXT NOT NULL,
+    fetchedAt INTEGER NOT NULL, PRIMARY KEY (word, languageTag));
+
+  CREATE TABLE syncCursors (ownerId TEXT PRIMARY KEY, since INTEGER NOT NULL, mark TEXT);
+  ${['profiles', 'lists', 'words', 'attempts', 'answers', 'activityResults'].map(syncIndexes).join('')}
   `,
 ];
 

@@ -49,7 +49,8 @@ export async function putRows<Table extends TableName>(
      WHERE ownerId = excluded.ownerId`,
     [ownerId, Number(dirty), JSON.stringify(rows)],
   );
-  tx.announce(table === 'words' ? { table, words: rows as readonly Word[] } : { table });
+  if (!dirty) tx.announce({ table, pulled: true });
+  else tx.announce(table === 'words' ? { table, words: rows as readonly Word[] } : { table });
 }
 
 /** The sync fields of a row that has never been saved. */

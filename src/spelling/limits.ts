@@ -1,5 +1,5 @@
-const MINUTE = 60_000;
-const DAY = 24 * 60 * MINUTE;
+export const MINUTE = 60_000;
+export const DAY = 24 * 60 * MINUTE;
 
 /** Every limit that the app and the server share. Text lengths count letters (grapheme clusters). */
 export const LIMITS = {
@@ -18,4 +18,11 @@ export const LIMITS = {
   abandonAfterMs: 30 * MINUTE,
   purgeAfterMs: 30 * DAY,
   definitionCacheMs: 30 * DAY,
+  email: 254,
+  passwordLeast: 8,
+  passwordMost: 200,
+  batchSize: 500,
+  bodyBytes: 1_000_000,
+  fileBytes: 5_000_000,
+  clockSlackMs: MINUTE,
 } as const;

@@ -1,0 +1,41 @@
+import { DAY, LIMITS } from '../spelling/limits';
+import { TABLES } from '../spelling/model';
+import { OFFLINE_OWNER, type Database, type SqlValue } from './database';
+
+/** Files are large, so fewer of them go in one turn. */
+const FILES_PER_TURN = 10;
+
+/** Deletes a few rows at a time, so that a typed word never waits long for the database. */
+async function deleteInTurns(
+  db: Database,
+  table: string,
+  clause: string,
+  params: readonly SqlValue[],
+  perTurn: number = LIMITS.batchSize,
+): Promise<void> {
+  const sql = `DELETE FROM ${table} WHERE rowid IN (SELECT rowid FROM ${table} WHERE ${clause} LIMIT ${perTurn})`;
+  let deleted = perTurn;
+  while (deleted === perTurn) deleted = await db.write((tx) => tx.run(sql, params));
+}
+
+/** Purges old deleted rows, unused files and stale definitions, for every owner. It needs no network. */
+export async function tidyDevice(db: Database): Promise<void> {
+  const now = db.now();
+  for (const table of TABLES) {
+    // An account's delete is kept until the server has heard of it.
+    await deleteInTurns(db, table, 'deletedAt < ? AND (dirty = 0 OR ownerId = ?)', [
+      now - LIMITS.purgeAfterMs,
+      OFFLINE_OWNER,
+    ]);
+  }
+  // A new file may belong to a word form or an import that has not been saved yet.
+  await deleteInTurns(
+    db,
+    'media',
+    `NOT EXISTS (SELECT 1 FROM words WHERE imageKey = media.key)
+     AND NOT EXISTS (SELECT 1 FROM words WHERE audioKey = media.key) AND storedAt < ?`,
+    [now - DAY],
+    FILES_PER_TURN,
+  );
+  await deleteInTurns(db, 'definitionCache', 'fetchedAt < ?', [now - LIMITS.definitionCacheMs]);
+}

@@ -1,0 +1,97 @@
+import { canonical } from '../spelling/merge';
+import { PARENT_LINKS, TABLES, type Row, type TableName } from '../spelling/model';
+import type { Cursor, PullReply } from '../spelling/syncMessages';
+import type { Scope, Transaction } from './database';
+import { deleteRows, putRows, selectRows } from './rows';
+
+const AMONG = 'IN (SELECT value FROM json_each(?))';
+const idsOf = (rows: readonly { id: string }[]): string[] => rows.map((row) => row.id);
+
+export async function readCursor({ db, ownerId }: Scope): Promise<Cursor> {
+  const [cursor] = await db.read((sql) =>
+    sql.all<Cursor>('SELECT since, mark FROM syncCursors WHERE ownerId = ?', [ownerId]),
+  );
+  return cursor ?? { since: 0, mark: null };
+}
+
+export async function markSynced(
+  { db, ownerId }: Scope,
+  tx: Transaction,
+  table: TableName,
+  ids: readonly string[],
+): Promise<void> {
+  await tx.run(`UPDATE ${table} SET dirty = 0, lastSyncedAt = ? WHERE id ${AMONG} AND ownerId = ?`, [
+    db.now(),
+    JSON.stringify(ids),
+    ownerId,
+  ]);
+}
+
+/** The server deletes the children that it has. These are the ones that it has not been able to take. */
+async function deleteUnsentChildren(
+  scope: Scope,
+  tx: Transaction,
+  table: TableName,
+  ids: readonly string[],
+): Promise<void> {
+  if (ids.length === 0) return;
+  for (const { child, column } of PARENT_LINKS.filter((link) => link.parent === table)) {
+    const unsent = await tx.all<{ id: string }>(
+      `SELECT id FROM ${child} WHERE ${column} ${AMONG} AND dirty = 1`,
+      [JSON.stringify(ids)],
+    );
+    await deleteRows(scope, tx, child, idsOf(unsent));
+  }
+}
+
+export async function takeServerRows(
+  scope: Scope,
+  tx: Transaction,
+  table: TableName,
+  rows: readonly Row[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  await putRows(tx, scope.ownerId, table, rows, { dirty: false });
+  await markSynced(scope, tx, table, idsOf(rows));
+  await deleteUnsentChildren(scope, tx, table, idsOf(rows.filter((row) => row.deletedAt !== null)));
+}
+
+export async function removePurged(
+  scope: Scope,
+  tx: Transaction,
+  table: TableName,
+  ids: readonly string[],
+): Promise<void> {
+  if (ids.length === 0) return;
+  const removed = await tx.run(`DELETE FROM ${table} WHERE id ${AMONG} AND ownerId = ?`, [
+    JSON.stringify(ids),
+    scope.ownerId,
+  ]);
+  if (removed > 0) tx.announce({ table, pulled: true });
+  await deleteUnsentChildren(scope, tx, table, ids);
+}
+
+/** Leaves out dirty rows, which their push will settle, and echoes of this device's own pushes. */
+async function newsAmong(tx: Transaction, table: TableName, rows: readonly Row[]): Promise<Row[]> {
+  if (rows.length === 0) return [];
+  const ids = [JSON.stringify(idsOf(rows))];
+  const dirty = new Set(idsOf(await tx.all(`SELECT id FROM ${table} WHERE id ${AMONG} AND dirty = 1`, ids)));
+  const held = new Set((await selectRows(tx, table, `id ${AMONG}`, ids)).map((row) => canonical(table, row)));
+  return rows.filter((row) => !dirty.has(row.id) && !held.has(canonical(table, row)));
+}
+
+/** Stores a page and the cursor after it together, so an interrupted pull resumes where it stopped. */
+export function applyPull(scope: Scope, page: PullReply): Promise<void> {
+  return scope.db.write(async (tx) => {
+    for (const table of TABLES) {
+      const rows = page.rows.filter((entry) => entry.table === table).map((entry) => entry.row);
+      await takeServerRows(scope, tx, table, await newsAmong(tx, table, rows));
+      await removePurged(scope, tx, table, idsOf(page.purged.filter((entry) => entry.table === table)));
+    }
+    await tx.run('INSERT OR REPLACE INTO syncCursors (ownerId, since, mark) VALUES (?, ?, ?)', [
+      scope.ownerId,
+      page.next,
+      page.mark,
+    ]);
+  });
+}

@@ -1,0 +1,78 @@
+import type { Api } from '../api/client';
+import { serverFault, type ApiError } from '../api/http';
+import type { Scope } from '../data/database';
+import { readCursor } from '../data/inbox';
+import { readDirtyRows, settlePush, type Receipt } from '../data/outbox';
+import { LIMITS } from '../spelling/limits';
+import { TABLES, type Row, type TableName } from '../spelling/model';
+import { mediaKeysOf } from '../spelling/sharing';
+import { uploadMedia } from './mediaTransfer';
+
+/** A row that stays on the device, dirty, and why. */
+export type Refusal = { table: TableName; row: Row; message: string };
+
+/** A UTF-16 unit takes at most three bytes, and the last quarter is left for the rows' wrapping. */
+const UNITS_PER_PUSH = LIMITS.bodyBytes / 4;
+
+function fittingOneRequest(rows: readonly Row[]): Row[] {
+  let units = 0;
+  return rows.filter((row, index) => (units += JSON.stringify(row).length) <= UNITS_PER_PUSH || index === 0);
+}
+
+function filesOf(rows: readonly Row[]): string[] {
+  return mediaKeysOf(rows.filter((row) => 'imageKey' in row).filter((word) => word.deletedAt === null));
+}
+
+async function send(
+  scope: Scope,
+  api: Api,
+  table: TableName,
+  rows: readonly Row[],
+): Promise<{ refused: Refusal[]; restamped: Row[] }> {
+  if (rows.length === 0) return { refused: [], restamped: [] };
+  const { mark } = await readCursor(scope);
+  const reply = await api.sync.push({ mark, rows: rows.map((row) => ({ table, row })) });
+  const receipts = rows.map((sent, index): Receipt => {
+    const result = reply.results[index];
+    if (!result) throw serverFault();
+    return { sent, result };
+  });
+  return {
+    restamped: await settlePush(scope, table, receipts, reply.mark),
+    refused: receipts.flatMap(({ sent, result }) =>
+      result.outcome === 'refused' ? [{ table, row: sent, message: result.message }] : [],
+    ),
+  };
+}
+
+async function pushBatch(scope: Scope, api: Api, table: TableName, rows: readonly Row[]): Promise<Refusal[]> {
+  const failures = await uploadMedia(scope, api, filesOf(rows));
+  const ready: Row[] = [];
+  const heldBack: Refusal[] = [];
+  for (const row of rows) {
+    const failure: ApiError | undefined = filesOf([row])
+      .map((key) => failures.get(key))
+      .find(Boolean);
+    if (failure) heldBack.push({ table, row, message: failure.message });
+    else ready.push(row);
+  }
+  const first = await send(scope, api, table, ready);
+  const second = await send(scope, api, table, first.restamped);
+  return [...heldBack, ...first.refused, ...second.refused];
+}
+
+/** Sends every dirty row, parents before children and files before their words. */
+export async function pushChanges(scope: Scope, api: Api, signal?: AbortSignal): Promise<Refusal[]> {
+  const refused: Refusal[] = [];
+  for (const table of TABLES) {
+    let afterId = '';
+    while (!signal?.aborted) {
+      const rows = fittingOneRequest(await readDirtyRows(scope, table, afterId));
+      const last = rows.at(-1);
+      if (!last) break;
+      refused.push(...(await pushBatch(scope, api, table, rows)));
+      afterId = last.id;
+    }
+  }
+  return refused;
+}
