@@ -32,11 +32,11 @@ export async function openDictionary(): Promise<Dictionary> {
   const ranking = createRanking(wordnet);
 
   function throughBase({ lemma, wordClass }: Base): Candidate[] {
-    const inClass = ({ partOfSpeech }: Definition): boolean => partOfSpeech === wordClass;
-    const found = ranking.ordinary(lemma).map(candidateOf).filter(inClass);
+    const found = ranking.ordinary(lemma, wordClass).map(candidateOf);
     const own = ownEntries
       .get(lemma)
-      ?.filter(inClass)
+      // An entry about a form doesn't carry over: "sawing" has nothing to do with "see".
+      ?.filter(({ text, partOfSpeech }) => partOfSpeech === wordClass && !text.includes('form of "'))
       .map((definition, index) => ({ ...definition, lemma, weight: found[index]?.weight ?? 0 }));
     return (own?.length ? own : found).map((each) => ({
       ...each,

@@ -39,6 +39,8 @@ export function spellingsToTry(word: string): string[] {
 }
 
 function lemmaOf(word: string, wordClass: keyof Lemmatizer, lemmatizer: Lemmatizer): string {
+  // The lemmatiser misses plurals that are as long as their singular.
+  if (wordClass === 'noun' && /\w{2}men$/.test(word)) return word.replace(/men$/, 'man');
   const lemma = lemmatizer[wordClass](word);
   // The lemmatiser takes "hoped" for "hop", but a one-syllable stem like that would double its last letter.
   const lostItsE =

@@ -1,16 +1,20 @@
 import { americanSpelling } from './forms';
 import { kindTest } from './kinds';
 import { createScreen } from './screen';
-import { PEOPLE_FILE, type Sense, type WordNet } from './wordnet';
+import { FILES, type Sense, type WordClass, type WordNet } from './wordnet';
 
-const ARTEFACT_FILE = 6;
-/** Lexicographer files of things that a child can point at: animals, artefacts, food, landscape, plants. */
-const CONCRETE_FILES = [5, ARTEFACT_FILE, 13, 17, 20];
-const CLASS_ORDER = ['noun', 'adjective', 'verb', 'adverb'];
+/** Things that a child can point at. */
+const CONCRETE_FILES: number[] = [FILES.animal, FILES.food, FILES.artefact, FILES.landscape, FILES.plant];
+const ADULT_TOPICS = ['law', 'computer science', 'military', 'baseball', 'golf', 'archaism'];
+const CLASS_ORDER: WordClass[] = ['noun', 'adjective', 'verb', 'adverb'];
+
+/** A gloss that doesn't stand alone as a meaning: "cultivated in temperate regions". */
+const fragment =
+  /^(?:of|native to|cultivated|widely|sometimes|found|in some|used in some|informal terms for) /;
 
 export type Ranking = {
   /** A headword's lower-case senses that suit a child, commonest first. */
-  ordinary: (lemma: string) => Sense[];
+  ordinary: (lemma: string, wordClass?: WordClass) => Sense[];
   /** Its senses that are written with a capital. */
   names: (lemma: string) => Sense[];
   /** Whether a capital letter points to this name, rather than to the ordinary word. */
@@ -19,15 +23,18 @@ export type Ranking = {
 
 const isName = ({ spelling }: Sense): boolean => spelling !== spelling.toLowerCase();
 const isConcrete = ({ synset }: Sense): boolean => CONCRETE_FILES.includes(synset.file);
+const isFragment = ({ synset }: Sense): boolean => synset.wordClass === 'noun' && fragment.test(synset.gloss);
+const isLittleKnownPerson = ({ synset, count }: Sense): boolean =>
+  count === 0 && synset.file === FILES.person && synset.pointers.some(({ symbol }) => symbol === '@i');
 
 /** A gloss such as "cause to be surprised" tells a reader nothing about "surprise". */
-function isCircular({ spelling, synset }: Sense): boolean {
-  const words = synset.gloss.split(/\W+/);
-  const stem = spelling.replace(/e$/, '');
+function isCircular({ spelling, synset: { gloss } }: Sense): boolean {
+  const words = gloss.split(/\W+/);
+  const stem = americanSpelling(spelling).replace(/e$/, '');
   return (
     stem.length > 3 &&
     words.length <= 5 &&
-    !synset.gloss.includes(';') &&
+    !gloss.includes(';') &&
     words.some((word) => word.startsWith(stem))
   );
 }
@@ -38,9 +45,14 @@ function isCircular({ spelling, synset }: Sense): boolean {
  */
 export function weightOf(sense: Sense): number {
   const { count, position, synset } = sense;
-  if (position === 1 && isConcrete(sense)) return count * (synset.file === ARTEFACT_FILE ? 1 : 3) + 2.5;
-  const isJargon = /^\((law|computer science|military)\)/.test(synset.gloss);
-  return isJargon || isCircular(sense) ? count / 4 : count;
+  if (isCircular(sense) || sense.labels.some((label) => ADULT_TOPICS.includes(label))) return count / 4;
+  if (synset.file === FILES.person && position === 1) return count + 2;
+  if (!isConcrete(sense)) return count;
+  // A "toaster" is the machine before it is someone who toasts.
+  const isAppliance = position <= 2 && /[eo]r$/.test(sense.spelling);
+  if (synset.file === FILES.artefact) return count + (position === 1 || isAppliance ? 2.5 : 0.5);
+  if (synset.file === FILES.plant) return count + (position === 1 ? 1.5 : 0.5);
+  return position === 1 ? count * 3 + 2.5 : count + 1.6;
 }
 
 function byFrequency(a: Sense, b: Sense): number {
@@ -48,11 +60,25 @@ function byFrequency(a: Sense, b: Sense): number {
   return weightOf(b) - weightOf(a) || a.position - b.position || classOf(a) - classOf(b);
 }
 
-/** Far down a word's list, the senses never met in the tagged texts are obscure or slangy. */
-function isInUse(sense: Sense): boolean {
-  return (
-    sense.count > 0 || sense.position <= (isConcrete(sense) ? 5 : sense.synset.wordClass === 'verb' ? 1 : 2)
+/** Senses never met in the tagged texts are mostly obscure or slangy, the more so in a well-attested word. */
+function isInUse(sense: Sense, _index: number, all: Sense[]): boolean {
+  const { count, position, synset } = sense;
+  if (count > 0) return true;
+  const isAttested = all.some((other) => other.count > 2);
+  if (synset.wordClass === 'verb') return position === 1 && !all.some(isConcrete);
+  if (!isConcrete(sense)) return position <= (isAttested ? 1 : 2);
+  const isFirstOfItsFile = all.every(
+    (other) => other.synset.file !== synset.file || other.position >= position,
   );
+  return isFirstOfItsFile && position <= (isAttested ? 2 : 5);
+}
+
+/** The senses that pass, or all of them if none does. */
+function preferring(
+  senses: Sense[],
+  passes: (sense: Sense, index: number, all: Sense[]) => boolean,
+): Sense[] {
+  return senses.some(passes) ? senses.filter(passes) : senses;
 }
 
 export function createRanking(wordnet: WordNet): Ranking {
@@ -65,33 +91,25 @@ export function createRanking(wordnet: WordNet): Ranking {
     const twins = american === lemma ? [] : wordnet.senses(american);
     return wordnet.senses(lemma).map((sense) => {
       const twin = twins.find(({ synset }) => synset.gloss === sense.synset.gloss);
-      return twin ? { ...sense, count: sense.count + twin.count, position: twin.position } : sense;
+      return twin ? { ...sense, count: twin.count, position: twin.position } : sense;
     });
   }
 
   function ranked(lemma: string, wanted: (sense: Sense) => boolean): Sense[] {
     const all = sensesOf(lemma);
     const suitable = all.filter((sense) => wanted(sense) && suitsChildren(sense, all));
-    return preferring(suitable, isInUse).sort(byFrequency);
+    const clear = preferring(suitable, (sense) => !isFragment(sense) && !isLittleKnownPerson(sense));
+    return preferring(clear, isInUse).sort(byFrequency);
   }
 
   return {
-    ordinary: (lemma) => ranked(lemma, (sense) => !isName(sense)),
-    names: (lemma) =>
-      preferring(
-        ranked(lemma, isName),
-        ({ synset, count }) =>
-          count > 0 || synset.file !== PEOPLE_FILE || !synset.pointers.some(({ symbol }) => symbol === '@i'),
-      ),
-    outranks: (name, ordinary) =>
-      isWellKnown(name.synset) ||
-      (name.spelling !== name.spelling.toUpperCase() &&
-        name.count > 0 &&
-        ordinary.every(({ count }) => count <= name.count)),
+    ordinary: (lemma, wordClass) =>
+      ranked(lemma, (sense) => !isName(sense) && (!wordClass || sense.synset.wordClass === wordClass)),
+    names: (lemma) => ranked(lemma, isName),
+    outranks: ({ synset, spelling, count }, ordinary) => {
+      const isAcronym = spelling === spelling.toUpperCase();
+      const isCommonest = count > 0 && ordinary.every((other) => other.count <= count);
+      return isWellKnown(synset) || (isCommonest && !isAcronym && synset.file !== FILES.person);
+    },
   };
-}
-
-/** The senses that pass, or all of them if none does. */
-function preferring(senses: Sense[], passes: (sense: Sense) => boolean): Sense[] {
-  return senses.some(passes) ? senses.filter(passes) : senses;
 }

@@ -9,8 +9,10 @@ export function readable(gloss: string): string {
   const [first = gloss, ...rest] = gloss
     .replace(/^(?:\([^)]*\)[\s:;,]*)+(?=\w)/, '')
     .replace(/ \('[^)]*\)| of either sex/g, '')
+    // The glosses that pass the screen use this word in its old sense.
+    .replace(/\bgay\b/g, 'merry')
     .split(/;(?![^(]*\))/)
-    .filter((clause) => !aside.test(clause));
+    .filter((clause) => clause.trim() && !aside.test(clause));
   let text = first.trim();
   for (const clause of rest) {
     if (text.length + clause.length > COMFORTABLE_LENGTH) break;

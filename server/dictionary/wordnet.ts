@@ -28,6 +28,8 @@ export type Sense = {
   position: number;
   /** How often the sense was met in WordNet's tagged texts. */
   count: number;
+  /** Usage and topic labels, such as "slang" or "baseball". */
+  labels: string[];
   synset: Synset;
 };
 
@@ -35,11 +37,10 @@ export type WordNet = {
   senses: (lemma: string) => Sense[];
   /** The broader meanings: a hypernym, the class of an instance, or the head of an adjective cluster. */
   parents: (synset: Synset) => Synset[];
-  /** Usage labels, such as "slang" or "ethnic slur". */
-  labels: (sense: Sense) => string[];
 };
 
-export const PEOPLE_FILE = 18;
+/** The numbers of the lexicographer files that we tell apart. */
+export const FILES = { animal: 5, artefact: 6, food: 13, landscape: 17, person: 18, plant: 20 };
 
 const NEWLINE = 10;
 const classByLetter: Record<string, WordClass> = { n: 'noun', v: 'verb', a: 'adjective', r: 'adverb' };
@@ -114,15 +115,17 @@ export async function openWordNet(): Promise<WordNet> {
         const synset = synsetAt({ wordClass, offset: Number(offset) });
         const spellings = synset.words.filter((word) => word.toLowerCase() === lemma);
         const spelling = spellings.includes(lemma) ? lemma : (spellings[0] ?? lemma);
-        return { spelling, position: Number(position), count: Number(count), synset };
+        const labels = synset.pointers
+          .filter(
+            ({ symbol, source }) =>
+              /;[uc]/.test(symbol) && (!source || synset.words[source - 1] === spelling),
+          )
+          .map((pointer) => synsetAt(pointer).words[0]!);
+        return { spelling, position: Number(position), count: Number(count), labels, synset };
       }),
     parents: ({ pointers, isSatellite }) =>
       pointers
         .filter(({ symbol }) => symbol.startsWith('@') || (isSatellite && symbol === '&'))
         .map(synsetAt),
-    labels: ({ synset, spelling }) =>
-      synset.pointers
-        .filter(({ symbol, source }) => symbol === ';u' && (!source || synset.words[source - 1] === spelling))
-        .map((pointer) => synsetAt(pointer).words[0]!),
   };
 }

@@ -18,6 +18,7 @@ yellow | adj Of the colour of a lemon
 brown | adj Of the colour of wood or chocolate
 grey, gray | adj Of the colour between black and white
 pink | adj Of a pale red colour
+orange | n A round, juicy fruit with a thick peel | adj Of the colour between red and yellow
 colour, color | n Red, blue, yellow or another way that things look in light | v To fill in a picture with crayons or paint
 coloured, colored | adj Having a colour or colours
 ask | v To put a question | v To say that you would like something
@@ -34,6 +35,7 @@ come | v To move towards the speaker | v To arrive
 cut | v To divide with a knife or scissors | n A small wound in the skin
 draw | v To make a picture with a pen or pencil | v To pull | n A game that ends with equal scores
 drink | v To swallow a liquid | n A liquid for swallowing, such as water or milk
+eat | v To chew and swallow food
 fall | v To drop down | n Autumn
 far | adv A long way away
 find | v To discover something, or to get back what was lost
@@ -43,6 +45,7 @@ give | v To let someone have something
 go | v To move from one place to another | v To leave | n A turn in a game
 good | adj Pleasant, or of high quality | adj Kind or well behaved
 grow | v To get bigger | v To plant something and look after it
+hear | v To take in sounds with your ears
 hold | v To have in your hands or arms | v To have room for
 hot | adj Having a high temperature | adj Spicy
 hurt | v To cause or feel pain
@@ -56,6 +59,7 @@ little | adj Small in size | adj Not much
 live | v To be alive | v To have your home somewhere | adj Shown or heard as it happens
 long | adj Measuring a lot from end to end | adj Taking a lot of time
 make | v To create something or put it together | v To cause something to happen
+look | v To turn your eyes towards something | v To seem
 man | n A grown-up male person
 woman | n A grown-up female person
 boy | n A male child

@@ -105,17 +105,17 @@ do | v To carry out an action or a job | v Used to ask a question, or with "not"
 does | v The form of "do" that goes with "he", "she" or "it"
 did | v The past form of "do"
 done | adj Finished | v The form of "do" used after "have" or "has"
-can | v To be able to, or to be allowed to | n A metal container for food or drink
-cannot | v To be unable to, or not allowed to
-could | v Was able to, or might be able to
-may | v To be allowed to | v Used to say that something is possible
-might | v Used to say that something is possible | n Great strength or power
-must | v To have to
-ought | v Used to say what is the right thing to do
-shall | v Used to say what is going to happen, or to make an offer
-should | v Used to say what is right or expected
-will | v Used to say what is going to happen | n The power to decide and to keep trying
-would | v Used to say what might happen, or to ask politely
+can | modal To be able to, or to be allowed to | n A metal container for food or drink
+cannot | modal To be unable to, or not allowed to
+could | modal Was able to, or might be able to
+may | modal To be allowed to | modal Used to say that something is possible
+might | modal Used to say that something is possible | n Great strength or power
+must | modal To have to
+ought | modal Used to say what is the right thing to do
+shall | modal Used to say what is going to happen, or to make an offer
+should | modal Used to say what is right or expected
+will | modal Used to say what is going to happen | n The power to decide and to keep trying
+would | modal Used to say what might happen, or to ask politely
 about | prep To do with; on the subject of | adv Nearly; not exactly
 above | prep Higher than
 across | prep From one side to the other

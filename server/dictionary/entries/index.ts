@@ -1,7 +1,10 @@
 import { contractions } from './contractions';
 import { doubleMeanings } from './doubleMeanings';
+import { everydayNouns } from './everydayNouns';
+import { everydayWords } from './everydayWords';
 import { firstWords } from './firstWords';
 import { functionWords } from './functionWords';
+import { names } from './names';
 import { schoolWords } from './schoolWords';
 
 export type Definition = { text: string; partOfSpeech: string };
@@ -9,6 +12,7 @@ export type Definition = { text: string; partOfSpeech: string };
 const partsOfSpeech: Record<string, string> = {
   n: 'noun',
   v: 'verb',
+  modal: 'modal verb',
   adj: 'adjective',
   adv: 'adverb',
   pron: 'pronoun',
@@ -33,7 +37,14 @@ function parseEntry(line: string): [string, Definition[]][] {
 
 /** Our own definitions, which replace WordNet's for the same word. */
 export const ownEntries: ReadonlyMap<string, Definition[]> = new Map(
-  [functionWords, contractions, firstWords, schoolWords, doubleMeanings].flatMap((table) =>
-    table.split('\n').filter(Boolean).flatMap(parseEntry),
-  ),
+  [
+    functionWords,
+    contractions,
+    firstWords,
+    schoolWords,
+    everydayNouns,
+    everydayWords,
+    names,
+    doubleMeanings,
+  ].flatMap((table) => table.split('\n').filter(Boolean).flatMap(parseEntry)),
 );

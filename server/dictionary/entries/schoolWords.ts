@@ -38,6 +38,7 @@ environment | n The natural world of land, water, air and living things | n Ever
 equipment | n The things needed for a job or an activity
 exaggerate | v To make something sound bigger, better or worse than it is
 experience | n Knowledge or skill gained by doing things | n Something that happens to you
+favourite, favorite | adj Liked best of all
 foreign | adj From or in another country
 forwards | adv Towards the front
 fruit | n The part of a plant that holds its seeds and is often good to eat
@@ -55,14 +56,18 @@ interrupt | v To break in while someone is speaking or busy
 knowledge | n Everything that someone knows and understands
 library | n A place where books are kept for people to read or borrow
 material | n What something is made from | n Cloth
+lightning | n A bright flash of electricity in the sky during a storm
 mention | v To speak about something briefly
 muscle | n A part of the body that tightens and relaxes to make you move
 notice | v To see or become aware of | n A sign that gives information
+neighbour, neighbor | n A person who lives next door or nearby
 nuisance | n Someone or something that is annoying
 occasion | n A time when something happens | n A special event
+occasionally | adv Now and then
 occupy | v To live in or take up a place | v To keep someone busy
 occur | v To happen | v To come into your mind
 perhaps | adv Maybe; possibly
+parliament | n The group of people who make a country's laws
 persuade | v To get someone to agree by giving reasons
 possess | v To own or have
 possession | n Something that you own
@@ -82,10 +87,12 @@ rhyme | v To end with the same sound as another word | n A short poem with lines
 rhythm | n A regular pattern of beats or sounds
 sacrifice | v To give up something that you value for a good reason | n Something given up or offered
 secretary | n A person who deals with letters, calls and records in an office
+separate | adj Not joined or not together | v To move or keep apart
 special | adj Better than or different from the usual | adj Meant for one purpose
 straight | adj Without a bend or curve | adv Directly, or at once
 suppose | v To think that something is likely
 surprise | n Something that you did not expect | v To do something that someone did not expect
+stomach | n The part inside the body where food goes when it is eaten | n The belly
 symbol | n A sign or picture that stands for something
 system | n A set of parts that work together | n An organised way of doing something
 thought | n An idea in your mind | v The past form of "think"
