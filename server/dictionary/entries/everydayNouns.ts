@@ -17,6 +17,7 @@ biscuit | n A small, flat, crisp cake | n In America, a soft bread roll
 board | n A flat piece of wood or other stiff material | v To get on a ship, train or plane
 branch | n A part of a tree that grows out from the trunk
 brush | n A tool with bristles for cleaning, painting or tidying hair | v To use a brush
+builder | n A person who builds houses or other things
 bunk | n A narrow bed, often one above another
 bunny | n A rabbit
 cake | n A sweet food baked from flour, eggs, butter and sugar
@@ -95,6 +96,7 @@ pony | n A small horse
 post | n Letters and parcels that are sent | n An upright pole | v To send a letter or parcel
 pound | n The main unit of money in the United Kingdom | n A weight of about 454 grams | v To hit hard again and again
 present | n A gift | adj Here, or happening now | v To give or show
+printer | n A machine that prints on paper | n A person whose job is printing
 punctuation | n Marks such as commas and full stops that make writing clear
 pyramid | n A solid shape with triangular sides that meet at a point | n A huge ancient tomb of that shape
 queen | n A woman who rules a country, or a king's wife | n The bee or ant that lays the eggs
