@@ -1,30 +1,75 @@
-import { existsSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
+import { MINUTE } from '../src/spelling/limits';
 import { buildApp } from './app';
-import { readSettings } from './settings';
+import { purge } from './purge';
+import { readSettings, type Settings } from './settings';
+import { openPostgres, openSqlite } from './store/open';
+import type { Store } from './store/tables';
 
 /** The build puts this file in dist/server and the web app in dist/web. */
-const webDir = fileURLToPath(new URL('../web', import.meta.url));
+const WEB_DIR = fileURLToPath(new URL('../web', import.meta.url));
+const PURGE_EVERY_MS = 60 * MINUTE;
+const SHUTDOWN_GRACE_MS = 3_000;
 
 const ADVICE: Record<string, string> = {
   EADDRINUSE: 'Another program is using this port: stop it, or set PORT to a free one.',
   EADDRNOTAVAIL: 'Set HOST to an address of this machine.',
 };
 
+const reasonOf = (error: unknown): string => {
+  const { message, code } = error as NodeJS.ErrnoException;
+  return message || String(code);
+};
+
+async function openStore({ databaseUrl, dataDir }: Settings): Promise<Store> {
+  try {
+    if (databaseUrl) return await openPostgres(databaseUrl);
+    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    return await openSqlite(join(dataDir, 'spelling-quiz.sqlite'));
+  } catch (error) {
+    // The address is left out, since it may hold a password.
+    const where = databaseUrl ? 'at DATABASE_URL' : `in DATA_DIR (${dataDir})`;
+    throw new Error(`the database ${where} did not open: ${reasonOf(error)}`);
+  }
+}
+
 async function start(): Promise<void> {
-  const { host, port } = readSettings(process.env);
-  const app = await buildApp({ webDir: existsSync(join(webDir, 'index.html')) ? webDir : undefined });
+  const settings = readSettings(process.env);
+  const { host, port, quotas } = settings;
+  const context = { store: await openStore(settings), now: Date.now, quotas };
+  const webDir = existsSync(join(WEB_DIR, 'index.html')) ? WEB_DIR : undefined;
+  const app = await buildApp(context, { ...settings, webDir });
   await app.listen({ host, port });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
+
+  let purging = Promise.resolve();
+  const purgeSoon = (): void => {
+    purging = purging.then(() => purge(context)).catch((error: unknown) => app.log.error(error));
+  };
+  const purgeTimer = setInterval(purgeSoon, PURGE_EVERY_MS);
+  purgeSoon();
+
+  let stopping: Promise<void> | undefined;
+  async function stop(): Promise<void> {
+    clearInterval(purgeTimer);
+    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+    await app.close();
+    await purging;
+    await context.store.destroy();
+  }
+  // Ctrl-C can arrive twice: from the terminal, and passed on by npm.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (stopping ??= stop()));
 
   const bound = app.server.address() as AddressInfo;
   console.log(`Spelling Quiz is running at http://${host.includes(':') ? `[${host}]` : host}:${bound.port}`);
 }
 
-start().catch(({ code = '', message }: NodeJS.ErrnoException) => {
-  console.error(`Spelling Quiz could not start: ${message || code}. ${ADVICE[code] ?? ''}`.trim());
+start().catch((error: NodeJS.ErrnoException) => {
+  console.error(
+    `Spelling Quiz could not start: ${reasonOf(error)}. ${ADVICE[error.code ?? ''] ?? ''}`.trim(),
+  );
   process.exit(1);
 });

@@ -5,7 +5,7 @@ import { relative } from 'node:path';
 
 /** The export puts a hash of the content in these files' names, so they never change. */
 const HASHED_FILE = /^(_expo[\\/]static|assets)[\\/]/;
-const NEVER_A_PAGE = /^\/(auth|sync|media|shares|definitions|health|_expo|assets)([/?]|$)|^[^?]*\.\w+(\?|$)/;
+const NEVER_A_PAGE = /^\/(auth|sync|media|shares|definitions|_expo|assets)([/?]|$)|^[^?]*\.\w+(\?|$)/;
 
 export async function addSecurityHeaders(app: FastifyInstance): Promise<void> {
   await app.register(helmet, {

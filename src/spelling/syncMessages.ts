@@ -28,7 +28,7 @@ const pushResultSchema = z.discriminatedUnion('outcome', [
   z.object({ outcome: z.literal('purged') }),
   /** Its stamp is in the future. It is to be sent again with this one. */
   z.object({ outcome: z.literal('restamp'), updatedAt: z.int() }),
-  z.object({ outcome: z.literal('refused'), message: z.string() }),
+  z.object({ outcome: z.literal('refused'), message: z.string(), field: z.optional(z.string()) }),
 ]);
 
 /** One result for each pushed row, in the same order. */
@@ -47,6 +47,5 @@ export type Push = z.infer<typeof pushSchema>;
 export type PushResult = z.infer<typeof pushResultSchema>;
 export type PushReply = z.infer<typeof pushReplySchema>;
 export type PullReply = z.infer<typeof pullReplySchema>;
-export type TableRow = { table: TableName; row: Row };
 /** How far a device has read an account's changes. */
 export type Cursor = { since: number; mark: string | null };

@@ -1,0 +1,30 @@
+import { LIMITS } from '../../src/spelling/limits';
+import type { PullReply } from '../../src/spelling/syncMessages';
+import type { Caller } from '../accounts/sessions';
+import type { Store } from '../store/tables';
+
+/** One page of the changes after `since`. It stops at the caller's `lastChange`, so the mark covers all of it. */
+export async function readChanges(
+  store: Store,
+  { accountId, lastChange, mark }: Caller,
+  since: number,
+): Promise<PullReply> {
+  const reply: PullReply = { mark, rows: [], purged: [], next: lastChange, more: false };
+  if (since >= lastChange) return reply;
+
+  const page = await store
+    .selectFrom('entities')
+    .select(['tableName', 'id', 'changedAt', 'body'])
+    .where('accountId', '=', accountId)
+    .where('changedAt', '>', since)
+    .where('changedAt', '<=', lastChange)
+    .orderBy('changedAt')
+    .limit(LIMITS.batchSize)
+    .execute();
+  for (const { tableName: table, id, body } of page) {
+    if (body === null) reply.purged.push({ table, id });
+    else reply.rows.push({ table, row: JSON.parse(body) });
+  }
+  const next = page[LIMITS.batchSize - 1]?.changedAt ?? lastChange;
+  return { ...reply, next, more: next < lastChange };
+}

@@ -1,0 +1,106 @@
+import type { ZodMiniType } from 'zod/mini';
+
+import { beats, canonical, clampStamp, deletedWith } from '../../src/spelling/merge';
+import { PARENT_LINKS, rowSchemas, TABLES, type Row, type TableName } from '../../src/spelling/model';
+import type { Push, PushResult } from '../../src/spelling/syncMessages';
+import { fullMessage, hasRoom, type Ledger } from '../accounts/ledger';
+import { findRows, growthOf, linkOf, storeRevisions, type Revision } from './entities';
+
+type Offer = { index: number; table: TableName; row: Row };
+type Verdict = { result: PushResult; keep?: Row };
+
+/** Rows that passed their schema, and the results so far: a refusal for each of the others. */
+export type CheckedPush = { offers: Offer[]; results: PushResult[] };
+
+export function checkPush(entries: Push['rows']): CheckedPush {
+  const checked: CheckedPush = { offers: [], results: [] };
+  for (const [index, entry] of entries.entries()) {
+    const table = TABLES.find((name) => name === entry.table);
+    const parsed = table && (rowSchemas[table] as ZodMiniType<Row>).safeParse(entry.row);
+    if (table && parsed?.success) {
+      checked.offers.push({ index, table, row: parsed.data });
+    } else {
+      const issue = parsed?.error?.issues[0];
+      const message = issue?.message ?? "The server doesn't know this kind of row";
+      checked.results[index] = { outcome: 'refused', message, field: issue?.path.join('/') };
+    }
+  }
+  return checked;
+}
+
+/** Resolves to a function that gives a row as it must be stored: deleted, if a parent of it is. */
+async function followParents(ledger: Ledger, table: TableName, rows: Row[]): Promise<(row: Row) => Row> {
+  const lookUps: { column: string; parents: Map<string, Row | null> }[] = [];
+  for (const { column, parent } of PARENT_LINKS.filter((link) => link.child === table)) {
+    const ids = rows.flatMap((row) => linkOf(row, column) ?? []);
+    lookUps.push({ column, parents: await findRows(ledger, parent, ids) });
+  }
+  return (row) => {
+    for (const { column, parents } of lookUps) {
+      // A parent that is unknown may still be on its way.
+      const parent = parents.get(linkOf(row, column) ?? '');
+      if (parent !== undefined && parent?.deletedAt !== null) return deletedWith(parent, row, ledger.now);
+    }
+    return row;
+  };
+}
+
+function judge(
+  ledger: Ledger,
+  { table, row }: Offer,
+  held: Row | undefined,
+  withParents: (row: Row) => Row,
+): Verdict {
+  const answer = (standing: Row): PushResult =>
+    canonical(table, standing) === canonical(table, row)
+      ? { outcome: 'saved' }
+      : { outcome: 'replaced', row: standing };
+
+  // The device fixes the clamped stamp itself. Clamped here, a retry would get a later one and could win twice.
+  const updatedAt = clampStamp(row.updatedAt, held?.updatedAt, ledger.now);
+  if (updatedAt !== row.updatedAt) return { result: { outcome: 'restamp', updatedAt } };
+  if (held && !beats(table, row, held)) return { result: answer(held) };
+
+  const after = withParents(row);
+  if (hasRoom(ledger, 'rowBytes', growthOf(table, { before: held, after }))) {
+    return { result: answer(after), keep: after };
+  }
+  if (after.deletedAt === null)
+    return { result: { outcome: 'refused', message: fullMessage(ledger, 'rowBytes') } };
+  // A full account can still delete, but a delete brings no new content in.
+  const keep = held && { ...held, updatedAt: after.updatedAt, deletedAt: after.deletedAt };
+  return { result: answer(keep ?? after), keep };
+}
+
+/** Applies last-write-wins to each offer, parents first, and resolves to the results in the order sent. */
+export async function applyPush(ledger: Ledger, checked: CheckedPush): Promise<PushResult[]> {
+  const results = [...checked.results];
+  for (const table of TABLES) {
+    const offers = checked.offers.filter((offer) => offer.table === table);
+    const rows = offers.map(({ row }) => row);
+    const stored = await findRows(
+      ledger,
+      table,
+      rows.map(({ id }) => id),
+    );
+    const withParents = await followParents(ledger, table, rows);
+    const revisions = new Map<string, Revision>();
+
+    for (const offer of offers) {
+      const before = stored.get(offer.row.id);
+      if (before === null) {
+        results[offer.index] = { outcome: 'purged' };
+        continue;
+      }
+      const held = revisions.get(offer.row.id)?.after ?? before;
+      const { result, keep } = judge(ledger, offer, held, withParents);
+      results[offer.index] = result;
+      if (keep) {
+        ledger.used.rowBytes += growthOf(table, { before: held, after: keep });
+        revisions.set(keep.id, { before, after: keep });
+      }
+    }
+    await storeRevisions(ledger, table, [...revisions.values()]);
+  }
+  return results;
+}

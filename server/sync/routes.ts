@@ -1,0 +1,42 @@
+import * as z from 'zod/mini';
+
+import { historyMark, pushSchema, type PushReply } from '../../src/spelling/syncMessages';
+import { withLedger } from '../accounts/ledger';
+import type { Caller } from '../accounts/sessions';
+import type { Context, Router } from '../context';
+import { HttpError } from '../errors';
+import { readChanges } from './pull';
+import { applyPush, checkPush } from './push';
+
+const pullQuery = z.object({
+  since: z._default(z.string().check(z.regex(/^\d{0,15}$/, 'since must be a time in milliseconds')), ''),
+  mark: z.optional(historyMark),
+});
+
+/** A device that remembers a history which this server lacks must start again, or rows would go missing. */
+async function requireKnownMark({ store }: Context, caller: Caller, mark?: string | null): Promise<void> {
+  if (!mark || mark === caller.mark) return;
+  const known = await store
+    .selectFrom('pastMarks')
+    .select('mark')
+    .where('accountId', '=', caller.accountId)
+    .where('mark', '=', mark)
+    .executeTakeFirst();
+  if (!known) throw new HttpError(409, "The server's history has changed. Sync again from the start.");
+}
+
+export function syncRoutes(app: Router, context: Context): void {
+  app.post('/sync/push', { schema: { body: pushSchema } }, async ({ caller, body }): Promise<PushReply> => {
+    await requireKnownMark(context, caller, body.mark);
+    const checked = checkPush(body.rows);
+    return withLedger(context, caller.accountId, async (ledger) => {
+      const results = await applyPush(ledger, checked);
+      return { results, mark: ledger.mark };
+    });
+  });
+
+  app.get('/sync/pull', { schema: { querystring: pullQuery } }, async ({ caller, query }) => {
+    await requireKnownMark(context, caller, query.mark);
+    return readChanges(context.store, caller, Number(query.since));
+  });
+}

@@ -1,0 +1,70 @@
+import { createApi } from '../src/api/client';
+import { OFFLINE_OWNER } from '../src/data/database';
+import { adoptOfflineData } from '../src/data/outbox';
+import { selectRows } from '../src/data/rows';
+import { uploadPart } from '../src/lib/uploadPart.web';
+import { TABLES, type Row } from '../src/spelling/model';
+import { syncOnce } from '../src/sync/syncOnce';
+import { openTestScope } from './deviceDatabase';
+import { PASSWORD } from './server';
+
+export const LIST_DETAILS = { title: 'Week 1', languageTag: 'en-GB', weekLabel: null };
+
+type Server = { url: string; clock: { now: number } };
+
+/** The app's own database, HTTP client and sync, without the screens. It starts signed out. */
+export async function openDevice(server: Server, options: Parameters<typeof openTestScope>[0] = {}) {
+  const { db } = await openTestScope({ now: () => server.clock.now + device.skew, ...options });
+  const connect = (token?: string) =>
+    createApi({
+      baseUrl: server.url,
+      token,
+      uploadPart,
+      onUnauthorized: (old) => device.turnedDown.push(old),
+    });
+
+  const device = {
+    db,
+    ownerId: OFFLINE_OWNER,
+    api: connect(),
+    /** How far its clock is ahead of the server's. */
+    skew: 0,
+    turnedDown: [] as string[],
+
+    async signIn(email: string, how: 'logIn' | 'signUp' = 'logIn') {
+      const { token, account } = await connect().auth[how]({ email, password: PASSWORD });
+      await adoptOfflineData(db, account.id);
+      device.ownerId = account.id;
+      device.api = connect(token);
+    },
+
+    sync: () => syncOnce(device, device.api),
+
+    /** The owner's rows of every table, by id. `clause` narrows them. */
+    async rows(clause = 'true') {
+      const rows = new Map<string, Row>();
+      for (const table of TABLES) {
+        const found = await db.read((sql) =>
+          selectRows(sql, table, `ownerId = ? AND ${clause}`, [device.ownerId]),
+        );
+        for (const row of found) rows.set(row.id, row);
+      }
+      return rows;
+    },
+  };
+  return device;
+}
+
+export type Device = Awaited<ReturnType<typeof openDevice>>;
+
+/** A new account, signed in on two devices. */
+export async function twoDevices(server: Server, email = 'teacher@example.com') {
+  const [phone, tablet] = [await openDevice(server), await openDevice(server)];
+  await phone.signIn(email, 'signUp');
+  await tablet.signIn(email);
+  return [phone, tablet] as const;
+}
+
+export async function syncAll(...devices: Device[]) {
+  for (const device of [...devices, ...devices]) await device.sync();
+}
