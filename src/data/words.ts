@@ -3,6 +3,7 @@ import { LIMITS } from '../spelling/limits';
 import type { NewWord, Word, WordContent } from '../spelling/model';
 import { tidyWord } from '../spelling/text';
 import { POSITION_STEP, positionsAfterMove } from '../spelling/wordOrder';
+import { alreadyInList, LIST_FULL } from '../spelling/wording';
 import type { Scope, Sql, Transaction } from './database';
 import { deleteRows, findRow, newRow, saveRows, selectRows } from './rows';
 
@@ -37,9 +38,9 @@ async function admit(
     [JSON.stringify(texts.map(tidyWord)), listId, scope.ownerId],
   );
   if (!list) throw new RuleError(LIST_GONE);
-  if (list.repeated !== null) throw new RuleError(`“${list.repeated}” is already in this list`);
+  if (list.repeated !== null) throw new RuleError(alreadyInList(list.repeated));
   if (growth > 0 && list.size + growth > LIMITS.wordsPerList) {
-    throw new RuleError(`A list can hold at most ${LIMITS.wordsPerList.toLocaleString('en')} words`);
+    throw new RuleError(LIST_FULL);
   }
   return list.last === null ? 0 : list.last + POSITION_STEP;
 }

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radius } from '../lib/theme';
+import { letters } from '../spelling/text';
+import { AppText } from './AppText';
+
+type Props = { name: string; colour: string };
+
+export function Avatar({ name, colour }: Props): ReactElement {
+  return (
+    <View aria-hidden style={[styles.circle, { backgroundColor: colour }]}>
+      <AppText variant="subheading" allowFontScaling={false}>
+        {letters(name)[0]?.toUpperCase()}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+});

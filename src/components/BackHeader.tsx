@@ -1,0 +1,38 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colours } from '../lib/theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+
+type Props = { title?: string; subtitle?: string; onBack(): void; children?: ReactNode };
+
+/** Back, a title, and at the far end whatever is passed as children. */
+export function BackHeader({ title, subtitle, onBack, children }: Props): ReactElement {
+  return (
+    <Row>
+      <IconButton label="Back" icon={ChevronLeft} onPress={onBack} style={styles.back} />
+      <View style={styles.titles}>
+        {title ? (
+          <AppText variant="subheading" level={1} numberOfLines={2} style={styles.start}>
+            {title}
+          </AppText>
+        ) : null}
+        {subtitle ? (
+          <AppText variant="caption" tone="secondary" numberOfLines={1} style={styles.start}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  back: { borderWidth: 1, borderColor: colours.border, backgroundColor: colours.card },
+  titles: { flex: 1 },
+  start: { textAlign: 'left' },
+});

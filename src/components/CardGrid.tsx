@@ -1,0 +1,30 @@
+import { Children, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '../lib/theme';
+
+type Props = { children: ReactNode; minCardWidth?: number };
+
+/** As many equal columns as fit. */
+export function CardGrid({ children, minCardWidth = 290 }: Props): ReactElement {
+  const [columns, setColumns] = useState(1);
+  return (
+    <View
+      style={styles.grid}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A screen that is covered by another measures nothing on the web.
+        if (layout.width > 0) setColumns(Math.max(1, Math.floor(layout.width / minCardWidth)));
+      }}
+    >
+      {Children.map(
+        children,
+        (child) => child && <View style={[styles.cell, { width: `${100 / columns}%` }]}>{child}</View>,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.m / 2 },
+  cell: { padding: space.m / 2 },
+});

@@ -1,0 +1,99 @@
+import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { colours, faces, radius, space } from '../lib/theme';
+import { webProps } from '../lib/webProps';
+import { AppText } from './AppText';
+import { ErrorLine } from './ErrorLine';
+import { Row } from './Row';
+
+export type FieldProps = TextInputProps & {
+  ref?: Ref<TextInput>;
+  label: string;
+  /** For a field whose purpose a heading or placeholder already shows. The label still names it. */
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string | null;
+  /** Shows the text as a spelling word in this language. */
+  languageTag?: string;
+  /** A control at the end of the field's row. */
+  beside?: ReactNode;
+};
+
+export function Field({
+  label,
+  hideLabel,
+  hint,
+  error,
+  languageTag,
+  beside,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}: FieldProps): ReactElement {
+  const errorId = useId();
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={styles.field}>
+      {!hideLabel && (
+        <AppText variant="label" tone="secondary">
+          {label}
+          {hint !== undefined && (
+            <AppText variant="caption" tone="secondary">
+              {`  ${hint}`}
+            </AppText>
+          )}
+        </AppText>
+      )}
+      <Row>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colours.secondary}
+          {...webProps({ lang: languageTag, 'aria-invalid': Boolean(error), 'aria-describedby': errorId })}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            languageTag !== undefined && styles.spelling,
+            focused && styles.focused,
+            Boolean(error) && styles.invalid,
+            style,
+          ]}
+        />
+        {beside}
+      </Row>
+      <ErrorLine id={errorId} message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  input: {
+    ...faces.regular,
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingHorizontal: space.m,
+    paddingVertical: 6,
+    borderRadius: radius.control,
+    borderWidth: 2,
+    borderColor: colours.border,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    backgroundColor: colours.field,
+    color: colours.text,
+    fontSize: 17,
+  },
+  spelling: { ...faces.spelling, fontSize: 20 },
+  focused: { borderColor: colours.accent, backgroundColor: colours.card },
+  invalid: { borderColor: colours.error },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { useIsWide } from '../lib/layout';
+import { LIMITS } from '../spelling/limits';
+import { gradeName, gradeSymbol } from '../spelling/wording';
+import { AppText } from './AppText';
+import { ChoiceChips } from './ChoiceChips';
+import { Row } from './Row';
+
+type Props = { value: number | null | undefined; onChange(grade: number): void };
+
+const GRADES = Array.from({ length: LIMITS.topGrade + 1 }, (_, grade) => ({
+  value: grade,
+  label: gradeSymbol(grade),
+  name: gradeName(grade),
+}));
+
+export function GradePicker({ value, onChange }: Props): ReactElement {
+  return (
+    <Row>
+      <AppText variant="label" tone="secondary">
+        Grade
+      </AppText>
+      <ChoiceChips
+        label="Grade level"
+        choices={GRADES}
+        value={value}
+        onChange={onChange}
+        oneLine={!useIsWide()}
+        keepsFocus
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useAnnouncement } from '../lib/announce';
+import { colours, radius, space, TOUCH_TARGET } from '../lib/theme';
+import { AppText } from './AppText';
+import { Row } from './Row';
+
+const FILLS = { info: colours.accentTint, warning: colours.warningTint, error: colours.errorTint };
+
+type Props = {
+  /** Nothing is shown without one. */
+  message: string | null | undefined;
+  kind?: keyof typeof FILLS;
+  /** Buttons that act on the message. */
+  children?: ReactNode;
+};
+
+export function Notice({ message, kind = 'info', children }: Props): ReactElement | null {
+  useAnnouncement(message);
+  if (!message) return null;
+  return (
+    <Row
+      wrap
+      role={kind === 'error' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.box, { backgroundColor: FILLS[kind] }]}
+    >
+      <AppText variant="caption" tone={kind === 'error' ? 'error' : 'text'} style={styles.message}>
+        {message}
+      </AppText>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    minHeight: TOUCH_TARGET,
+    rowGap: 0,
+    alignContent: 'center',
+    paddingHorizontal: space.m,
+    borderRadius: radius.control,
+  },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: space.s },
+});

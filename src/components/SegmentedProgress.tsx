@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colours } from '../lib/theme';
+
+type Props = {
+  done: number;
+  total: number;
+  /** Whether each finished item was right. Without it, finished items are blue. */
+  outcomes?: readonly boolean[];
+};
+
+/** Past this many, segments would be too thin to see, so the bar shows one stretch of items at a time. */
+const MOST_SEGMENTS = 40;
+
+export function SegmentedProgress({ done, total, outcomes }: Props): ReactElement {
+  const shown = Math.min(total, MOST_SEGMENTS);
+  const first = Math.min(Math.floor(done / MOST_SEGMENTS) * MOST_SEGMENTS, total - shown);
+  const look = (index: number): keyof typeof styles => {
+    if (index >= done) return index === done ? 'current' : 'waiting';
+    if (!outcomes) return 'done';
+    return outcomes[index] ? 'right' : 'wrong';
+  };
+  return (
+    <View
+      role="progressbar"
+      aria-label="Progress"
+      aria-valuemin={0}
+      aria-valuemax={total}
+      aria-valuenow={done}
+      style={styles.bar}
+    >
+      {Array.from({ length: shown }, (_, index) => (
+        <View key={index} style={[styles.segment, styles[look(first + index)]]} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: 3, height: 10 },
+  segment: { flex: 1, height: 10, borderRadius: 3 },
+  waiting: { backgroundColor: colours.border },
+  current: { backgroundColor: colours.accentLine },
+  done: { backgroundColor: colours.accent },
+  right: { borderWidth: 1, borderColor: colours.rightInk, backgroundColor: colours.right },
+  wrong: { height: 5, backgroundColor: colours.wrong },
+});

@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsWide } from '../lib/layout';
+import { space } from '../lib/theme';
+import { AppText } from './AppText';
+import { BackHeader } from './BackHeader';
+import { Card } from './Card';
+import { Page } from './Page';
+import { SegmentedProgress } from './SegmentedProgress';
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  onBack(): void;
+  /** The item on screen, counted from 1. */
+  current: number;
+  total: number;
+  /** How many items are finished, if not all those before the current one. */
+  done?: number;
+  outcomes?: readonly boolean[];
+  notices?: ReactNode;
+  /** The action card: beside the content when wide, above it when narrow. */
+  actions: ReactNode;
+  children: ReactNode;
+  scrolls?: boolean;
+};
+
+/** The layout of Quiz, Study and the games. */
+export function WorkingScreen({
+  title,
+  subtitle,
+  onBack,
+  current,
+  total,
+  done = current - 1,
+  outcomes,
+  notices,
+  actions,
+  children,
+  scrolls,
+}: Props): ReactElement {
+  const wide = useIsWide();
+  return (
+    <Page
+      scrolls={scrolls}
+      header={
+        <>
+          <BackHeader title={title} subtitle={subtitle} onBack={onBack}>
+            <AppText variant="subheading" tone="secondary">{`${current}/${total}`}</AppText>
+          </BackHeader>
+          <SegmentedProgress done={done} total={total} outcomes={outcomes} />
+        </>
+      }
+    >
+      {notices}
+      <View style={[styles.cards, wide && styles.sideBySide]}>
+        <Card style={wide ? styles.actionColumn : styles.actionRow}>{actions}</Card>
+        <Card style={[styles.content, wide ? styles.wideContent : styles.narrowContent]}>{children}</Card>
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { flexGrow: 1, gap: space.m },
+  sideBySide: { flexDirection: 'row' },
+  actionColumn: { width: 210 },
+  actionRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.s,
+    padding: space.s,
+  },
+  content: { flexGrow: 1 },
+  wideContent: { flex: 1, padding: space.xl },
+  narrowContent: { padding: space.m },
+});

@@ -1,0 +1,21 @@
+import { Platform } from 'react-native';
+
+export type DomEvent = { key: string; preventDefault(): void };
+
+/** Props that only react-native-web should get, most of which React Native's types do not know. */
+type WebProps = {
+  onMouseDown?: (event: DomEvent) => void;
+  onKeyDown?: (event: DomEvent) => void;
+  tabIndex?: 0 | -1;
+  activeThumbColor?: string;
+  lang?: string;
+  dir?: 'ltr' | 'rtl' | 'auto';
+  'aria-current'?: 'page';
+  'aria-describedby'?: string;
+  'aria-invalid'?: boolean;
+  'aria-level'?: number;
+};
+
+export function webProps(props: WebProps): object {
+  return Platform.OS === 'web' ? props : {};
+}
