@@ -1,0 +1,99 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+export type ListOptions = { title?: string; language?: string; grade?: string; words?: string[] };
+
+/** The app as a user drives it: by roles and names. */
+export class App {
+  constructor(readonly page: Page) {}
+
+  button(name: string | RegExp): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  field(name: string): Locator {
+    return this.page.getByRole('textbox', { name, exact: true });
+  }
+
+  radio(name: string): Locator {
+    return this.page.getByRole('radio', { name, exact: true });
+  }
+
+  /** Text on the screen in view. Screens further down the stack stay in the page, hidden. */
+  text(text: string | RegExp): Locator {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  /** The List Editor's rows. */
+  get words(): Locator {
+    return this.page.getByTestId('word-text').filter({ visible: true });
+  }
+
+  async startOffline(): Promise<void> {
+    await this.page.goto('/');
+    await this.button('Use offline').click();
+    await expect(this.button('New list')).toBeVisible();
+  }
+
+  /** From Lists to the new list's editor. `language` is a name, such as "Spanish". */
+  async createList({ title, language, grade = 'Grade 3', words = [] }: ListOptions = {}): Promise<void> {
+    await this.button('New list').click();
+    if (title) await this.field('Title').fill(title);
+    if (language) {
+      await this.button(/^Language/).click();
+      await this.field('Search languages').fill(language);
+      await this.button(new RegExp(`^${language}`))
+        .first()
+        .click();
+    }
+    await this.button('Create list').click();
+    await this.radio(grade).click();
+    await this.typeWords(words);
+  }
+
+  async typeWords(words: string[]): Promise<void> {
+    for (const word of words) {
+      await this.field('Word').fill(word);
+      await this.field('Word').press('Enter');
+      await expect(this.words.last()).toHaveText(word);
+    }
+  }
+
+  /** Pastes into the focused field through the real clipboard. */
+  async paste(text: string): Promise<void> {
+    await this.page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+    await this.page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
+    await this.page.keyboard.press('ControlOrMeta+V');
+  }
+
+  /** On the Profile Picker: taps the name, after adding it if it is new. */
+  async chooseProfile(name: string): Promise<void> {
+    await expect(this.field('Name')).toBeVisible();
+    if (!(await this.button(name).isVisible())) {
+      await this.field('Name').fill(name);
+      await this.button('Add profile').click();
+    }
+    await this.button(name).click();
+  }
+
+  /** From the List Editor to the first question. */
+  async startQuiz(name: string): Promise<void> {
+    await this.button('Quiz').click();
+    await this.chooseProfile(name);
+    await expect(this.field('Your answer')).toBeFocused();
+  }
+
+  async submit(answer: string): Promise<void> {
+    await this.field('Your answer').fill(answer);
+    await this.field('Your answer').press('Enter');
+  }
+
+  /** Answers question after question, moving on from each. */
+  async answer(...answers: string[]): Promise<void> {
+    const feedback = this.page.getByTestId('feedback');
+    for (const answer of answers) {
+      await this.submit(answer);
+      if ((await feedback.textContent())?.includes('Not quite')) await this.button('Next').click();
+      await expect(feedback).toBeHidden();
+    }
+  }
+}
