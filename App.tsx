@@ -1,0 +1,42 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import BootSplash from 'react-native-bootsplash';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+
+import { MascotSays } from './src/components/MascotSays';
+import { Page } from './src/components/Page';
+import { AppNavigator } from './src/navigation/AppNavigator';
+import { useStartup } from './src/navigation/useStartup';
+
+export function App(): ReactElement | null {
+  const startup = useStartup();
+  const opening = startup.phase === 'opening';
+
+  useEffect(() => {
+    if (!opening) void BootSplash.hide({ fade: true });
+  }, [opening]);
+
+  if (opening) return null;
+  return (
+    <SafeAreaProvider>
+      <StatusBar style="dark" />
+      {startup.phase === 'ready' ? (
+        <Provider store={startup.store}>
+          <AppNavigator />
+        </Provider>
+      ) : (
+        <Page>
+          {startup.phase === 'otherTab' ? (
+            <MascotSays
+              title="Spelling Quiz is open in another tab"
+              detail="Use that tab, or close it and this one will carry on."
+            />
+          ) : (
+            <MascotSays title="Couldn't open your lists" detail={startup.message} />
+          )}
+        </Page>
+      )}
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,52 @@
+import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+import type { Routes } from '../screens/routes';
+import { useAppSelector } from '../store/hooks';
+import { ScreenFrame } from './ScreenFrame';
+import { screenTable, type ScreenEntry } from './screenTable';
+
+const Stack = createNativeStackNavigator<Routes>();
+const entries = Object.entries(screenTable) as [keyof Routes, ScreenEntry][];
+
+/** On the web each screen has an address, so a reload keeps the user's place and Back works. */
+const linking: LinkingOptions<Routes> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  config: {
+    initialRouteName: 'Lists',
+    screens: Object.fromEntries(entries.map(([name, { path }]) => [name, path])),
+  },
+};
+
+export function AppNavigator(): ReactElement {
+  const atWelcome = useAppSelector((state) => state.session.mode === 'welcome');
+  return (
+    <NavigationContainer
+      linking={linking}
+      documentTitle={{ formatter: (options) => `${options?.title} – Spelling Quiz` }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => (
+          <ScreenFrame name={route.name} section={screenTable[route.name]?.section}>
+            {children}
+          </ScreenFrame>
+        )}
+      >
+        {entries
+          .filter(([name]) => (name === 'Welcome') === atWelcome)
+          .map(([name, { component, title, section }]) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              options={{ title, animation: section === name ? 'none' : 'default' }}
+            />
+          ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,41 @@
+import { lazy, type ComponentType } from 'react';
+
+import { ListsScreen } from '../screens/lists/ListsScreen';
+import { ProfilePickerScreen } from '../screens/profiles/ProfilePickerScreen';
+import { StudentsScreen } from '../screens/profiles/StudentsScreen';
+import type { Routes, ScreenProps } from '../screens/routes';
+import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
+
+export type Section = 'Lists' | 'Students' | 'Results' | 'Settings';
+
+export type ScreenEntry<Name extends keyof Routes = keyof Routes> = {
+  component: ComponentType<ScreenProps<Name>>;
+  /** The address on the web. It must not start like one of the API's. */
+  path: string;
+  title: string;
+  /** The item of the rail that this screen belongs to. Working screens have none, and so no rail. */
+  section?: Section;
+};
+
+/** Keeps a screen's code out of the first download. */
+export function later<Props>(load: () => Promise<ComponentType<Props>>): ComponentType<Props> {
+  return lazy(async () => ({ default: await load() })) as ComponentType<Props>;
+}
+
+export const screenTable: { [Name in keyof Routes]?: ScreenEntry<Name> } = {
+  // Entering words and taking the quiz
+  Welcome: { component: WelcomeScreen, path: 'welcome', title: 'Welcome' },
+  Lists: { component: ListsScreen, path: '', title: 'Lists', section: 'Lists' },
+  ProfilePicker: {
+    component: ProfilePickerScreen,
+    path: 'lists/:listId/who/:next',
+    title: 'Who is spelling?',
+  },
+  Students: { component: StudentsScreen, path: 'students', title: 'Students', section: 'Students' },
+
+  // Word details and settings
+
+  // Study, games and results
+
+  // Sharing
+};

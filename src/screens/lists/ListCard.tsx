@@ -1,0 +1,82 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { ConfirmInPlace } from '../../components/ConfirmInPlace';
+import { IconButton } from '../../components/IconButton';
+import { Tappable } from '../../components/Tappable';
+import type { ListSummary } from '../../data/lists';
+import { colours, radius, space } from '../../lib/theme';
+import { languageName } from '../../spelling/languages';
+import { counted, gradeName } from '../../spelling/wording';
+
+type Props = { list: ListSummary; selected?: boolean; onOpen(): void; onDelete?(): void };
+
+export function ListCard({ list, selected, onOpen, onDelete }: Props): ReactElement {
+  const [confirming, setConfirming] = useState(false);
+  if (confirming && onDelete) {
+    return (
+      <ConfirmInPlace
+        question={`Delete “${list.title}” with its words, results and shares?`}
+        confirmLabel="Delete list"
+        onConfirm={onDelete}
+        onCancel={() => setConfirming(false)}
+      />
+    );
+  }
+  const grades =
+    list.lowestGrade === null ? null : gradeName(list.lowestGrade, list.highestGrade ?? undefined);
+  return (
+    <Card style={[styles.card, selected && styles.selected]}>
+      <Tappable onPress={onOpen} style={styles.face}>
+        <AppText
+          variant="subheading"
+          numberOfLines={2}
+          style={[styles.start, onDelete && styles.clearOfButton]}
+        >
+          {list.title}
+        </AppText>
+        <AppText variant="caption" tone="secondary" style={onDelete && styles.clearOfButton}>
+          {[languageName(list.languageTag), list.weekLabel].filter(Boolean).join(' · ')}
+        </AppText>
+        <AppText variant="label" tone="accentText" style={styles.pill}>
+          {[grades, counted(list.wordCount, 'word')].filter(Boolean).join(' · ')}
+        </AppText>
+      </Tappable>
+      {onDelete && (
+        <IconButton
+          label={`Delete ${list.title}`}
+          icon={Trash}
+          onPress={() => setConfirming(true)}
+          style={styles.delete}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, padding: 0 },
+  selected: { borderColor: colours.accent, boxShadow: `inset 0 0 0 1px ${colours.accent}` },
+  face: {
+    flexGrow: 1,
+    justifyContent: 'flex-start',
+    gap: space.xs,
+    padding: space.l,
+    borderRadius: radius.card,
+  },
+  start: { textAlign: 'left' },
+  clearOfButton: { marginRight: 44 },
+  pill: {
+    alignSelf: 'flex-start',
+    overflow: 'hidden',
+    marginTop: space.xs,
+    paddingHorizontal: space.m,
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+    backgroundColor: colours.accentTint,
+  },
+  delete: { position: 'absolute', top: space.m, right: space.m },
+});

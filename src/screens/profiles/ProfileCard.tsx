@@ -1,0 +1,88 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { ConfirmInPlace } from '../../components/ConfirmInPlace';
+import { IconButton } from '../../components/IconButton';
+import { Tappable } from '../../components/Tappable';
+import type { ProfileDetails } from '../../data/profiles';
+import { radius, space } from '../../lib/theme';
+import type { StudentProfile } from '../../spelling/model';
+import { ProfileForm } from './ProfileForm';
+
+type Props = {
+  profile: StudentProfile;
+  takenNames: readonly string[];
+  editable: boolean;
+  onChoose(): void;
+  onSave(details: ProfileDetails): Promise<void>;
+  onDelete(): void;
+};
+
+export function ProfileCard({
+  profile,
+  takenNames,
+  editable,
+  onChoose,
+  onSave,
+  onDelete,
+}: Props): ReactElement {
+  const [mode, setMode] = useState<'shown' | 'renaming' | 'deleting'>('shown');
+  const close = (): void => setMode('shown');
+  const { name, colour } = profile;
+
+  if (mode === 'deleting') {
+    return (
+      <ConfirmInPlace
+        question={`Delete ${name} and all their results?`}
+        confirmLabel="Delete profile"
+        onConfirm={onDelete}
+        onCancel={close}
+      />
+    );
+  }
+  if (mode === 'renaming') {
+    return (
+      <Card>
+        <ProfileForm
+          initial={{ name, colour }}
+          takenNames={takenNames}
+          submitLabel="Save"
+          autoFocus
+          onSubmit={(details) => onSave(details).then(close)}
+          onCancel={close}
+        />
+      </Card>
+    );
+  }
+  return (
+    <Card style={[styles.card, editable && styles.roomForButtons]}>
+      <Tappable aria-label={name} onPress={onChoose} style={styles.face}>
+        <Avatar name={name} colour={colour} />
+        <AppText variant="subheading" style={styles.name}>
+          {name}
+        </AppText>
+      </Tappable>
+      {editable && <IconButton label={`Rename ${name}`} icon={Pencil} onPress={() => setMode('renaming')} />}
+      {editable && <IconButton label={`Delete ${name}`} icon={Trash} onPress={() => setMode('deleting')} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: 0 },
+  roomForButtons: { paddingRight: space.m },
+  face: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    padding: space.l,
+    borderRadius: radius.card,
+  },
+  name: { flex: 1, textAlign: 'left' },
+});

@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { BackHeader } from '../../components/BackHeader';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Loaded } from '../../components/Loaded';
+import { Page } from '../../components/Page';
+import { Toggle } from '../../components/Toggle';
+import { space } from '../../lib/theme';
+import { useSetting } from '../../store/hooks';
+import { useProfiles } from '../../store/reads';
+import type { ScreenProps } from '../routes';
+import { ProfileRoster } from './ProfileRoster';
+
+export function ProfilePickerScreen({ navigation, route }: ScreenProps<'ProfilePicker'>): ReactElement {
+  const { listId, next } = route.params;
+  const read = useProfiles();
+  const [shuffle, setShuffle] = useSetting('shuffle');
+  // Children use this screen, so Rename and Delete stay out of reach until they are asked for.
+  const [editing, setEditing] = useState(false);
+  const anyone = Boolean(read.data?.length);
+  return (
+    <Page
+      header={
+        <BackHeader title={anyone ? 'Tap your name' : undefined} onBack={navigation.goBack}>
+          {anyone && (
+            <Button variant="link" label={editing ? 'Done' : 'Edit'} onPress={() => setEditing(!editing)} />
+          )}
+        </BackHeader>
+      }
+    >
+      <Loaded reads={[read]}>
+        {(profiles) => (
+          <ProfileRoster
+            profiles={profiles}
+            editable={editing}
+            onChoose={(profileId) => navigation.replace(next, { listId, profileId })}
+          >
+            {next === 'Quiz' && (
+              <Card style={styles.option}>
+                <Toggle label="Shuffle the words" value={shuffle} onChange={setShuffle} />
+              </Card>
+            )}
+          </ProfileRoster>
+        )}
+      </Loaded>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ option: { maxWidth: 460, paddingVertical: space.xs } });

@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { CardGrid } from '../../components/CardGrid';
+import { Notice } from '../../components/Notice';
+import { OneQuestion } from '../../components/OneQuestion';
+import { useAction } from '../../components/useAction';
+import { createProfile, deleteProfile, updateProfile } from '../../data/profiles';
+import { avatarColours } from '../../lib/theme';
+import type { StudentProfile } from '../../spelling/model';
+import { useScope } from '../../store/hooks';
+import { ProfileCard } from './ProfileCard';
+import { ProfileForm } from './ProfileForm';
+
+type Props = {
+  profiles: readonly StudentProfile[];
+  editable: boolean;
+  onChoose(profileId: string): void;
+  /** Shown between the students and the form that adds one. */
+  children?: ReactNode;
+};
+
+/** The students, with the controls that add, rename and delete them. */
+export function ProfileRoster({ profiles, editable, onChoose, children }: Props): ReactElement {
+  const scope = useScope();
+  const removal = useAction();
+  const namesExcept = (id?: string): string[] =>
+    profiles.filter((each) => each.id !== id).map((each) => each.name);
+
+  const form = (
+    <ProfileForm
+      key={profiles.length}
+      initial={{ name: '', colour: avatarColours[profiles.length % avatarColours.length]!.value }}
+      takenNames={namesExcept()}
+      submitLabel="Add profile"
+      autoFocus={profiles.length === 0}
+      onSubmit={(details) => createProfile(scope, details)}
+    />
+  );
+
+  if (profiles.length === 0) {
+    return (
+      <OneQuestion question="Who is spelling?" detail="Each student has a profile that keeps their scores.">
+        {form}
+      </OneQuestion>
+    );
+  }
+  return (
+    <>
+      <Notice kind="error" message={removal.error} />
+      <CardGrid>
+        {profiles.map((profile) => (
+          <ProfileCard
+            key={profile.id}
+            profile={profile}
+            takenNames={namesExcept(profile.id)}
+            editable={editable}
+            onChoose={() => onChoose(profile.id)}
+            onSave={(details) => updateProfile(scope, profile.id, details)}
+            onDelete={() => removal.run(() => deleteProfile(scope, profile.id))}
+          />
+        ))}
+      </CardGrid>
+      {children}
+      <Card title="Someone new" style={styles.newcomer}>
+        {form}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ newcomer: { maxWidth: 460 } });

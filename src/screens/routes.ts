@@ -1,0 +1,37 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { ActivityKind } from '../spelling/model';
+
+type OfList = { listId: string };
+type OfStudent = OfList & { profileId: string };
+
+export type Routes = {
+  Welcome: undefined;
+  Lists: undefined;
+  NewList: undefined;
+  ListDetails: OfList;
+  ListEditor: OfList;
+  /** Without `wordId` it adds a word. */
+  WordEditor: OfList & { wordId?: string };
+  ProfilePicker: OfList & { next: 'Quiz' | 'Activities' };
+  Quiz: OfStudent;
+  Study: OfList;
+  Activities: OfStudent;
+  Game: OfStudent & { kind: ActivityKind };
+  Share: OfList;
+  Import: undefined;
+  Students: undefined;
+  /** `listId` opens "By quiz" on that list; `profileId` opens "By student" on that student. */
+  Results: Partial<OfStudent> | undefined;
+  Attempt: { attemptId: string };
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- this is how useNavigation learns the routes
+    interface RootParamList extends Routes {}
+  }
+}
