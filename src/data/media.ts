@@ -32,3 +32,8 @@ export async function readMissingMediaKeys({ db, ownerId }: Scope): Promise<stri
   );
   return rows.map((row) => row.key);
 }
+
+export async function readMediaKeys(db: Database): Promise<string[]> {
+  const rows = await db.read((sql) => sql.all<{ key: string }>('SELECT key FROM media'));
+  return rows.map((row) => row.key);
+}

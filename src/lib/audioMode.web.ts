@@ -1,0 +1,4 @@
+/** Browsers have no audio modes. */
+export async function enterPlaybackMode(): Promise<void> {}
+
+export async function enterRecordingMode(): Promise<void> {}

@@ -1,0 +1,56 @@
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+
+import { useAppSelector, useScope } from '../../store/hooks';
+import { useMediaKeys } from '../../store/mediaReads';
+import { narrate, type SpokenWord } from './narrate';
+import { useSoundTurns } from './soundTurns';
+import { useVoices } from './useVoices';
+
+export type Narrator = {
+  /** Says the word and then its phrase, cutting off the last. It returns at once and keeps its identity. */
+  say(word: SpokenWord, options?: { slowly?: boolean }): void;
+  stop(): void;
+  voice: 'loading' | 'ready' | 'none';
+  /** False when there is no voice, and no recording that is on this device and plays. */
+  canSay(word: SpokenWord): boolean;
+};
+
+/** Reads words aloud in one language for as long as the screen is in view. */
+export function useNarrator(languageTag: string): Narrator {
+  const { db } = useScope();
+  const settings = useAppSelector((state) => state.settings);
+  const { play, stop } = useSoundTurns();
+  const voices = useVoices(languageTag);
+  const voice = voices === undefined ? 'loading' : voices.length > 0 ? 'ready' : 'none';
+  const storedKeys = useMediaKeys(voice === 'none' ? undefined : null).data;
+  const [unplayable, setUnplayable] = useState<readonly string[]>([]);
+
+  const latest = useRef({ db, settings, languageTag });
+  useLayoutEffect(() => {
+    latest.current = { db, settings, languageTag };
+  });
+
+  const say = useCallback<Narrator['say']>(
+    (word, { slowly = false } = {}) => {
+      const onRecordingTried = (key: string, played: boolean): void =>
+        setUnplayable((keys) => {
+          if (keys.includes(key) !== played) return keys;
+          return played ? keys.filter((other) => other !== key) : [...keys, key];
+        });
+      void play((signal) => narrate({ ...latest.current, word, slowly, onRecordingTried }, signal));
+    },
+    [play],
+  );
+
+  return useMemo(
+    () => ({
+      say,
+      stop,
+      voice,
+      canSay: ({ audioKey }) =>
+        voice !== 'none' ||
+        (audioKey !== null && !unplayable.includes(audioKey) && (storedKeys?.includes(audioKey) ?? true)),
+    }),
+    [say, stop, voice, unplayable, storedKeys],
+  );
+}
