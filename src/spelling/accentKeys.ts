@@ -53,7 +53,8 @@ const DECOYS = 'àâçéèêïñôü';
 /** With fewer keys than this, the row would be a hint. */
 const FEWEST_KEYS = 3;
 
-const needsKey = (letter: string): boolean => /^\p{L}/u.test(letter) && !/^[a-z]$/i.test(letter);
+const needsKey = (letter: string): boolean =>
+  /^[\p{Script=Latin}ʻ]/u.test(letter) && !/^[a-z]+$/i.test(letter);
 
 function capital(key: string): string {
   // The capital that a Turkish keyboard adds beside ı is the dotted one.

@@ -13,7 +13,7 @@ const THREE_LETTER: Language[] = [
   { tag: 'ceb', name: 'Cebuano', nativeName: 'Sinugboanon' },
   { tag: 'chr', name: 'Cherokee', nativeName: 'ᏣᎳᎩ' },
   { tag: 'ckb', name: 'Sorani Kurdish', nativeName: 'کوردیی ناوەندی' },
-  { tag: 'fil', name: 'Filipino', nativeName: 'Filipino (Tagalog)' },
+  { tag: 'fil', name: 'Filipino', nativeName: 'Filipino' },
   { tag: 'grc', name: 'Ancient Greek', nativeName: 'Ἑλληνική' },
   { tag: 'haw', name: 'Hawaiian', nativeName: 'ʻŌlelo Hawaiʻi' },
   { tag: 'hmn', name: 'Hmong', nativeName: 'Hmoob' },
@@ -39,6 +39,16 @@ const VARIANT_NAMES = new Map(
     .split(',')
     .map((entry) => [entry.slice(0, entry.indexOf(' ')), entry.slice(entry.indexOf(' ') + 1)]),
 );
+
+/** What people also call a language. */
+const OTHER_NAMES = new Map([
+  ['fa', 'Farsi'],
+  ['fil', 'Tagalog'],
+  ['ga', 'Gaelic'],
+  ['nl-BE', 'Flemish'],
+  ['pa', 'Punjabi'],
+  ['zh', 'Mandarin'],
+]);
 
 const COMMON = 'en en-GB en-US en-AU en-CA es fr de it pt nl zh ar hi ru pl ja'.split(' ');
 const REGIONAL = (
@@ -80,7 +90,7 @@ function buildCatalogue(): Searchable[] {
   return [...COMMON.map(describe), ...others].map((language) => ({
     language,
     tag: searchForm(language.tag),
-    names: [language.name, language.nativeName].map(searchForm),
+    names: [language.name, language.nativeName, OTHER_NAMES.get(language.tag) ?? ''].map(searchForm),
   }));
 }
 

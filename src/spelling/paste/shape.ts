@@ -1,0 +1,90 @@
+import { hasCapitals } from '../letterCase';
+import { withoutAccents } from '../text';
+
+const LETTER = /\p{L}/u;
+const WORD_PART = /[\p{L}\p{M}\p{N}]/u;
+/** Chinese, Japanese, Thai, Lao, Khmer and Burmese put no spaces inside a phrase. */
+export const UNSPACED_SCRIPT = /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u30ff\u3400-\u9fff]/;
+/** The start of a text is enough to tell its kind, so a huge line costs no more than a long one. */
+const GLANCE = 400;
+
+export const hasLetters = (text: string): boolean => LETTER.test(text);
+export const hasDigits = (text: string): boolean => /\p{Nd}/u.test(text);
+export const isWordPart = (text: string): boolean => WORD_PART.test(text);
+
+const firstLetter = (text: string): string => LETTER.exec(text)?.[0] ?? '';
+export const startsCapital = (text: string): boolean => hasCapitals(firstLetter(text));
+
+/** False for capitals and also for scripts that have no case. */
+export function startsSmall(text: string): boolean {
+  return /\p{Ll}/u.test(firstLetter(text));
+}
+
+/** What lies between spaces, without loose punctuation. */
+export function tokens(text: string): string[] {
+  return text.split(/\s+/).filter(isWordPart);
+}
+
+/** A text's opening words without case, accents or punctuation, for looking up. */
+export function plainWords(text: string): string[] {
+  return (
+    withoutAccents(text.slice(0, GLANCE))
+      .toLowerCase()
+      .match(/\p{L}+/gu) ?? []
+  );
+}
+
+export const plain = (text: string): string => plainWords(text).join(' ');
+
+export function endsSentence(text: string): boolean {
+  return /[.!?…。！？؟।۔]["'”’»)\s]{0,3}$/.test(text.slice(-4));
+}
+
+/** Whether a text is long enough, and punctuated, to be a sentence. */
+export function isSentence(text: string): boolean {
+  const long = UNSPACED_SCRIPT.test(text) ? text.length > 5 : tokens(text).length >= 3;
+  return long && endsSentence(text);
+}
+
+/** Whether `text` says more than `word` and uses it, perhaps with another ending. */
+export function usesWord(text: string, word: string): boolean {
+  const [inText, wanted] = [plain(text), plain(word)];
+  if (wanted === '' || inText.length <= wanted.length) return false;
+  if (UNSPACED_SCRIPT.test(wanted)) return inText.includes(wanted) && inText.length > wanted.length + 2;
+  if (tokens(text).length <= tokens(word).length) return false;
+  const stem = wanted.length > 3 ? wanted.slice(0, Math.max(4, wanted.length - 1)) : `${wanted} `;
+  // Arabic and Hebrew join articles and prepositions to the front of a word.
+  return /[\u05d0-\u06ff]/.test(wanted) ? inText.includes(wanted) : ` ${inText} `.includes(` ${stem}`);
+}
+
+export function isMostly<Value>(values: readonly Value[], test: (value: Value) => boolean): boolean {
+  return values.filter(test).length * 2 > values.length;
+}
+
+/** Splits a sequence into runs, starting a new one wherever `together` fails for two neighbours. */
+export function runsOf<Value>(
+  values: readonly Value[],
+  together: (a: Value, b: Value) => boolean,
+): Value[][] {
+  const runs: Value[][] = [];
+  for (const value of values) {
+    const run = runs.at(-1);
+    if (run && together(run.at(-1) as Value, value)) run.push(value);
+    else runs.push([value]);
+  }
+  return runs;
+}
+
+/** The code of each script's zero: Arabic, Persian, Indic, Thai, Lao, Burmese, Khmer and full-width. */
+const ZEROS = [
+  0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0xed0, 0x1040, 0x17e0,
+  0xff10,
+];
+
+export function withPlainDigits(text: string): string {
+  return text.replace(/\p{Nd}/gu, (digit) => {
+    const code = digit.charCodeAt(0);
+    const zero = ZEROS.find((start) => code >= start && code <= start + 9);
+    return zero === undefined ? digit : String(code - zero);
+  });
+}

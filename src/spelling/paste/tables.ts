@@ -1,0 +1,171 @@
+import { delimiterOf, splitCells } from './cells';
+import { type Role, rolesFromCells, rolesFromHeader } from './columns';
+import { numberIn, readGrade } from './grades';
+import { type Entry, type Item, type Line, REASONS, type Row } from './items';
+import { splitAtMarkers } from './markers';
+import { noticeFor } from './notices';
+import { hasLetters, isWordPart, runsOf, startsSmall, tokens, usesWord } from './shape';
+
+type CutLine = Line & { delimiter?: string; cells: string[] };
+
+/** "harbour (3)", "harbour - Grade 3" and "harbour 3" are rows of two cells with nothing between them. */
+const TRAILING_GRADE =
+  /^(\D{1,60}?|\d{1,3}[.)]\D{1,60}?)(?: ?[:–—=] ?| - | ?\(| )((?:(?:grade|year|level) )?(?:\d{1,2}|K))\)?$/i;
+const BEFORE_GRADE = 'before a grade';
+const SPACES = '  ';
+
+function cut(line: Line): CutLine {
+  const delimiter = delimiterOf(line.text);
+  if (delimiter) return { ...line, delimiter, cells: splitCells(line.text, delimiter) };
+  if (line.text.trim().includes(SPACES) && !/[.):–—-] {2}| {2}[:–—-]/.test(line.text)) {
+    return { ...line, delimiter: SPACES, cells: line.text.trim().split(/ {2,}/) };
+  }
+  const [, word, grade] = TRAILING_GRADE.exec(line.text.trimEnd()) ?? [];
+  const graded =
+    word && grade && !noticeFor(word) && !/^(?:grade|year|level|class|room|day|set|page)\b/i.test(word);
+  return graded
+    ? { ...line, delimiter: BEFORE_GRADE, cells: [word, grade] }
+    : { ...line, cells: [line.text] };
+}
+
+const isRule = ({ text }: Line): boolean => /^[\s|:+=-]+$/.test(text);
+
+/** Cells past the last heading are the rest of an unquoted sentence that had a comma in it. */
+function fitted({ cells, delimiter }: CutLine, roles: Role[]): string[] {
+  const at = roles.lastIndexOf('phrase');
+  let extra = cells.length - roles.length;
+  if (extra <= 0 || at < 0 || (delimiter !== ',' && delimiter !== ';')) return cells;
+  while (extra > 0 && cells[at + extra]?.trim() === '') extra -= 1;
+  return [
+    ...cells.slice(0, at),
+    cells.slice(at, at + extra + 1).join(delimiter),
+    ...cells.slice(at + extra + 1),
+  ];
+}
+
+/** One word with the cells that belong to it. */
+function readRecord(cells: { role: Role; text: string }[]): Item[] {
+  const cell = (wanted: Role): string => cells.find(({ role }) => role === wanted)?.text ?? '';
+  const [word, phrase, grade] = [cell('word'), cell('phrase'), cell('grade')];
+  if (!hasLetters(word)) return hasLetters(phrase) ? [{ text: phrase, reason: REASONS.noWord }] : [];
+  const alone = !hasLetters(phrase) && !isWordPart(grade);
+  const notice = noticeFor(word, !alone || cell('number') !== '');
+  if (notice?.sure) return [{ text: [word, phrase].join(' ').trim(), reason: notice.reason }];
+
+  const [segment, ...more] = splitAtMarkers(word);
+  const entry: Entry = { text: segment && more.length === 0 ? segment.text : word, marked: true };
+  if (hasLetters(phrase)) entry.phrase = phrase;
+  if (!isWordPart(grade)) return [entry];
+  const gradeLevel = readGrade(grade);
+  if (gradeLevel !== undefined) return [{ ...entry, gradeLevel }];
+  return [entry, { text: `${word}: ${grade}`, reason: REASONS.grade }];
+}
+
+function readTable(lines: CutLine[], roles: Role[]): Row[] {
+  const unused = new Map<number, string[]>();
+  const rows = lines.map((line): Row => {
+    const records: { role: Role; text: string }[][] = [[]];
+    fitted(line, roles).forEach((cell, at) => {
+      const [role, text] = [roles[at] ?? 'other', cell.trim()];
+      const held = (wanted: Role): boolean => records.at(-1)?.some((other) => other.role === wanted) ?? false;
+      // A second word column starts a second table beside the first.
+      if (role === 'word' && held('word')) records.push([]);
+      if (role !== 'other' && !held(role) && (role !== 'number' || !hasLetters(text)))
+        records.at(-1)?.push({ role, text });
+      else if (hasLetters(text)) {
+        const column = Math.min(at, roles.length);
+        if (!unused.has(column)) unused.set(column, []);
+        unused.get(column)?.push(text);
+      }
+    });
+    return { ...line, items: records.flatMap(readRecord) };
+  });
+  for (const cells of unused.values())
+    rows.at(-1)?.items.push({ text: cells.join(', '), reason: REASONS.column });
+  return rows;
+}
+
+/** Headings in a language that we have no names for: short text over a column of grades or sentences. */
+function isUnnamedHeader({ cells }: CutLine, roles: Role[]): boolean {
+  const over = cells.filter((_, at) => /grade|phrase/.test(roles[at] ?? ''));
+  const word = cells[roles.indexOf('word')] ?? '';
+  const isHeading = (cell: string): boolean =>
+    hasLetters(cell) &&
+    numberIn(cell) === undefined &&
+    tokens(cell).length <= 2 &&
+    !/[.!?\d]/.test(cell) &&
+    !usesWord(cell, word);
+  return over.length > 0 && over.every(isHeading);
+}
+
+function headerRow(line: CutLine): Row {
+  const text = line.cells
+    .map((cell) => cell.trim())
+    .filter(Boolean)
+    .join(', ');
+  return { ...line, items: [{ text, reason: REASONS.header }] };
+}
+
+/** A lone row needs more proof: "Hello, here are the words." has the shape of a word and its sentence. */
+function isBelievable(lines: CutLine[], roles: Role[]): boolean {
+  const [{ cells, delimiter } = { cells: [] }, second] = lines;
+  if (roles.filter((role) => role === 'other').length > 2 && delimiter === ',') return false;
+  const [word = '', phrase] = [cells[roles.indexOf('word')], cells[roles.indexOf('phrase')]];
+  if (second) return true;
+  if (delimiter === BEFORE_GRADE) return startsSmall(word) && /[(:–—=-]/.test(lines[0]?.text ?? '');
+  if (phrase !== undefined) return delimiter === '\t' || usesWord(phrase, word);
+  return cells.length === 2 && (delimiter === '\t' || startsSmall(word));
+}
+
+/** Without headings, a comma inside a sentence cannot be told from one between cells, except by its space. */
+function withSentencesWhole({ cells, delimiter }: CutLine): string[] {
+  if (delimiter !== ',' && delimiter !== ';') return cells;
+  const at = cells.findIndex(
+    (cell, place) =>
+      place > 0 && tokens(cell).length > 1 && !startsSmall(cell) && /^ \p{Ll}/u.test(cells[place + 1] ?? ''),
+  );
+  return at < 0 ? cells : [...cells.slice(0, at), cells.slice(at).join(delimiter)];
+}
+
+function readUnheaded(lines: CutLine[]): (Row | Line)[] {
+  const [first, ...rest] = lines;
+  if (!first) return [];
+  const below = rest.length > 0 ? rolesFromCells(rest.map(withSentencesWhole)) : undefined;
+  if (below && isUnnamedHeader(first, below)) return [headerRow(first), ...readTable(rest, below)];
+  const roles = rolesFromCells(lines.map(withSentencesWhole));
+  return roles && isBelievable(lines, roles) ? readTable(lines, roles) : lines;
+}
+
+type Header = { delimiter?: string; roles: Role[] };
+
+/** Reads the lines that are rows of a table, and leaves the others as they are. */
+export function readTables(lines: Line[]): (Row | Line)[] {
+  let header: Header | undefined;
+  const cutLines = lines.filter((line) => !isRule(line)).map(cut);
+  // Under headings, a sentence's own punctuation does not change the delimiter.
+  const placed = cutLines.map((line, at) => {
+    const next = cutLines[at + 1];
+    const roles =
+      line.delimiter &&
+      line.delimiter !== BEFORE_GRADE &&
+      next &&
+      rolesFromHeader(line.cells, next.cells, line.delimiter);
+    if (roles) header = { delimiter: line.delimiter, roles };
+    const inTable =
+      header?.delimiter !== undefined &&
+      (line.delimiter === header.delimiter ||
+        (header.delimiter !== SPACES && line.text.includes(header.delimiter)));
+    if (!inTable && line.afterBlank) header = undefined;
+    if (!inTable || !header?.delimiter) return { line, isHeader: false };
+    const cells = header.delimiter === line.delimiter ? line.cells : splitCells(line.text, header.delimiter);
+    return { line: { ...line, cells, delimiter: header.delimiter }, header, isHeader: Boolean(roles) };
+  });
+  const sameTable = (a: (typeof placed)[0], b: (typeof placed)[0]): boolean =>
+    a.header === b.header && a.line.delimiter === b.line.delimiter;
+  return runsOf(placed, sameTable).flatMap((run) => {
+    const [first] = run;
+    const body = run.filter(({ isHeader }) => !isHeader).map(({ line }) => line);
+    if (!first?.header) return first?.line.delimiter ? readUnheaded(body) : body;
+    return [...(first.isHeader ? [headerRow(first.line)] : []), ...readTable(body, first.header.roles)];
+  });
+}

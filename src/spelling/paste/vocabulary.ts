@@ -1,0 +1,123 @@
+import { baseLanguage } from '../languageTags';
+import { plain } from './shape';
+
+/**
+ * Words that schools put around a list. None is skipped for being here alone: its shape and place decide too.
+ * Each set is looked up by `plain` text, and `_` stands for a space.
+ */
+const terms = (list: string): Set<string> => new Set(list.split(/\s+/).map(plain));
+
+/** Names for the words themselves, as a title or over a column. */
+export const LIST_NAMES = terms(`word words spelling spellings vocabulary vocab palabra palabras vocabulario
+  ortografía dictado mot mots vocabulaire orthographe dictée wort wörter lernwort lernwörter merkwörter diktat
+  vokabeln wortliste parola parole dettato palavra palavras ditado woord woorden dictee ord słowo słowa słówka
+  wyraz wyrazy kelime kelimeler sözcük gair geiriau focal focail слово слова λέξη λέξεις كلمة الكلمة كلمات
+  الكلمات إملاء الإملاء کلمه واژه מילה מילים הכתבה शब्द श्रुतलेख 词语 詞語 生词 生字 单词 听写 聽寫 単語 言葉 ことば 단어 낱말
+  받아쓰기 คำ คำศัพท์`);
+
+export const TITLE_WORDS = terms(`week weekly list test quiz homework challenge bonus unit lesson group review
+  pattern rule sound sounds vowel vowels letters blends homophones prefix prefixes suffix suffixes phonics tricky
+  extension newsletter primary elementary academy dictation term semana lista lección unidad tarea semaine liste
+  leçon devoirs woche lektion hausaufgaben settimana vecka uke uge tydzień hafta неделя урок εβδομάδα الأسبوع
+  الدرس قائمة هفته درس השבוע רשימת सप्ताह पाठ सूची`);
+
+/** Titles in scripts without spaces: "lesson 3", "this week", "dictation", "word list". */
+export const UNSPACED_TITLE =
+  /第.{1,3}[课課周週单單回]|本[周週].|今週の|[听聽][写寫].|[词詞][语語]表|単語リスト|漢字テスト|คำศัพท์.|สัปดาห์ที่|บทที่|^\d+(?:주차|단원|회)/;
+
+/** Phrases that speak about the list. A list of sight words can have these words, but not in this order. */
+export const STOCK_PHRASE =
+  /\b(?:(?:this|next) week|(?:the|our|your|these|spelling|sight|tricky|challenge|bonus) (?:words|spellings)|spelling (?:list|test|quiz|homework)|(?:test|quiz|due|tested) (?:is |will be )?on|please (?:practi[sc]e|learn|help|study|sign)|esta semana|cette semaine|diese woche|questa settimana|deze week)\b/;
+
+export const PRACTICE_STEPS =
+  /\b(?:look|read|say|trace|copy) (?:\w+ ){0,3}(?:cover|write) (?:\w+ ){0,3}check\b/;
+
+/** Labels whose value is never a spelling word. */
+export const FORM_FIELDS =
+  terms(`name date class teacher student pupil from to cc subject sent re fwd due score
+  total signed signature parent_signature test_date due_date test_day rule spelling_rule pattern spelling_pattern
+  focus skill topic theme note reminder tip ps p_s nb nombre fecha nom prénom datum klasse nome data naam имя дата
+  الاسم التاريخ שם תאריך नाम दिनांक 姓名 日期 名前 이름 ชื่อ`);
+
+export const WEEKDAYS =
+  terms(`monday tuesday wednesday thursday friday saturday sunday mon tue tues wed thu thur
+  thurs fri lunes martes miércoles jueves viernes lundi mardi mercredi jeudi vendredi montag dienstag mittwoch
+  donnerstag freitag`);
+
+export const MONTHS =
+  terms(`january february march april may june july august september october november december
+  jan feb apr jun jul aug sep sept oct nov dec enero febrero marzo abril mayo junio septiembre octubre noviembre
+  diciembre janvier février mars avril mai juin septembre octobre novembre décembre januar februar märz juni
+  oktober dezember`);
+
+export const GREETINGS = terms(`dear hi hello hey hiya good_morning good_afternoon good_evening hola
+  estimados estimadas queridos queridas buenos_días buenas_tardes bonjour bonsoir chers chères hallo liebe
+  guten_tag sehr_geehrte ciao cari gentili buongiorno olá caros beste уважаемые здравствуйте السلام_عليكم`);
+
+export const SIGN_OFFS = terms(`many_thanks regards kind_regards best_regards warm_regards best_wishes
+  all_the_best yours_sincerely yours_faithfully happy_spelling sent_from get_outlook un_saludo atentamente
+  cordialement bien_cordialement viele_grüße liebe_grüße mit_freundlichen cordiali_saluti met_vriendelijke
+  с_уважением`);
+
+/** Sign-offs that a list of everyday words may also hold. */
+export const THANKS = terms(`thanks thank_you best sincerely warmly cheers good_luck gracias muchas_gracias
+  saludos merci danke vielen_dank grazie obrigado obrigada groeten спасибо`);
+
+export const HONORIFICS = terms(
+  'mr mrs ms miss mx dr sr sra srta señor señora mme madame monsieur frau herr',
+);
+export const ABBREVIATIONS = terms('mr mrs ms dr st jr sr sra srta prof ave rd blvd mt etc vs');
+
+/** Small words that show a run of words to be a phrase. */
+export const LINKING_WORDS =
+  terms(`a an the of to for on in at by with and or is are be will we our your you this
+  these it please de del du des la le les el los las en un une una y et à au il der die das den und zu von di da
+  do het`);
+
+export const GRAMMAR_NOTES = terms('n v adj adv noun verb adjective adverb m f pl sg fem masc new x');
+
+export const COLUMN_NAMES = {
+  phrase:
+    terms(`sentence sentences phrase phrases example examples context usage frase oración ejemplo exemple satz
+    beispiel beispielsatz esempio exemplo zin mening zdanie cümle предложение пример πρόταση جملة الجملة مثال جمله
+    משפט वाक्य 句子 例句 例文 문장 예문 ประโยค`),
+  grade:
+    terms(`grade level year yr gradelevel grado nivel curso classe niveau klasse stufe livello ano série groep
+    årskurs klasa sınıf класс τάξη الصف صف پایه כיתה कक्षा 年级 年級 学年 학년 ชั้น`),
+  number: terms('no nr num number n id item numéro número nummer رقم الرقم क्रम 序号 番号 번호'),
+  other:
+    terms(`definition meaning translation notes note syllables synonyms antonyms origin part_of_speech type
+    look say cover write check try attempt practice practise copy trace definición significado définition traduction
+    bedeutung 拼音`),
+};
+
+const AND = new Map(
+  Object.entries({
+    ca: 'i',
+    cs: 'a',
+    cy: 'a ac',
+    da: 'og',
+    de: 'und',
+    el: 'και',
+    es: 'y e',
+    fa: 'و',
+    fi: 'ja',
+    fr: 'et',
+    ga: 'agus',
+    hi: 'और',
+    it: 'e ed',
+    nb: 'og',
+    nl: 'en',
+    pl: 'i',
+    pt: 'e',
+    ru: 'и',
+    sv: 'och',
+    tr: 've',
+    uk: 'і та',
+  }),
+);
+
+/** What may stand before the last word of a list. English is always there, as the message may be in English. */
+export function conjunctions(languageTag: string): string[] {
+  return ['and', '&', ...(AND.get(baseLanguage(languageTag))?.split(' ') ?? [])];
+}
