@@ -36,6 +36,11 @@ export const screenTable: { [Name in keyof Routes]?: ScreenEntry<Name> } = {
   // Word details and settings
 
   // Study, games and results
+  Study: {
+    component: later(async () => (await import('../screens/study/StudyScreen')).StudyScreen),
+    path: 'lists/:listId/study',
+    title: 'Study',
+  },
 
   // Sharing
 };

@@ -1,0 +1,88 @@
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { WordImage } from '../../components/WordImage';
+import { WorkingScreen } from '../../components/WorkingScreen';
+import { useIsWide } from '../../lib/layout';
+import { space } from '../../lib/theme';
+import type { SpellingList, Word } from '../../spelling/model';
+import { NoVoiceBanner } from '../speech/NoVoiceBanner';
+import { useNarrator } from '../speech/useNarrator';
+import { Whiteboard } from './Whiteboard';
+
+/** There is at least one word. */
+type Props = { list: SpellingList; words: readonly Word[]; onLeave(): void };
+
+export function StudyCards({ list: { title, languageTag }, words, onLeave }: Props): ReactElement {
+  const wide = useIsWide();
+  const narrator = useNarrator(languageTag);
+  // Sync can change the list meanwhile: stay with the word, or with its place if it has gone.
+  const [place, setPlace] = useState({ id: words[0]!.id, index: 0 });
+  const found = words.findIndex(({ id }) => id === place.id);
+  const index = found >= 0 ? found : Math.min(place.index, words.length - 1);
+  const word = words[index]!;
+  const isLast = index === words.length - 1;
+  const goTo = (to: number): void => setPlace({ id: words[to]!.id, index: to });
+
+  const sayWord = useEffectEvent(() => narrator.say(word));
+  useEffect(() => sayWord(), [word.id]);
+
+  return (
+    <WorkingScreen
+      title={title}
+      subtitle="Study"
+      onBack={onLeave}
+      current={index + 1}
+      total={words.length}
+      notices={<NoVoiceBanner narrator={narrator} languageTag={languageTag} />}
+      actions={
+        <>
+          <Button
+            variant="secondary"
+            label="Hear again"
+            icon={Volume2}
+            disabled={!narrator.canSay(word)}
+            onPress={() => narrator.say(word)}
+          />
+          <View style={[styles.steps, wide ? styles.stepsAtFoot : styles.stepsInRow]}>
+            <Button
+              variant="secondary"
+              label="Previous"
+              disabled={index === 0}
+              onPress={() => goTo(index - 1)}
+              style={!wide && styles.half}
+            />
+            <Button
+              label={isLast ? 'Done' : 'Next'}
+              onPress={isLast ? onLeave : () => goTo(index + 1)}
+              style={!wide && styles.half}
+            />
+          </View>
+        </>
+      }
+    >
+      <View aria-live="polite">
+        <AppText testID="study-word" variant="bigWord" level={2} centred languageTag={languageTag}>
+          {word.text}
+        </AppText>
+        {word.phrase !== null && (
+          <AppText variant="word" tone="secondary" centred languageTag={languageTag}>
+            {word.phrase}
+          </AppText>
+        )}
+      </View>
+      <WordImage imageKey={word.imageKey} height={wide ? 160 : 110} />
+      <Whiteboard wordId={word.id} />
+    </WorkingScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: { gap: space.s },
+  stepsAtFoot: { marginTop: 'auto' },
+  stepsInRow: { flexDirection: 'row', flexGrow: 1, flexBasis: 240 },
+  half: { flex: 1 },
+});

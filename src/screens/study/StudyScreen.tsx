@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { BackHeader } from '../../components/BackHeader';
+import { Loaded } from '../../components/Loaded';
+import { MascotSays } from '../../components/MascotSays';
+import { Page } from '../../components/Page';
+import { GestureRoot } from '../../lib/GestureRoot';
+import { useList, useWords } from '../../store/reads';
+import type { ScreenProps } from '../routes';
+import { StudyCards } from './StudyCards';
+
+export function StudyScreen({ navigation, route }: ScreenProps<'Study'>): ReactElement {
+  const { listId } = route.params;
+  return (
+    <Loaded reads={[useList(listId), useWords(listId)]}>
+      {(list, words) =>
+        words.length === 0 ? (
+          <Page header={<BackHeader title={list.title} onBack={navigation.goBack} />}>
+            <MascotSays title="No words to study yet" detail="Go back and add a word to this list." />
+          </Page>
+        ) : (
+          <GestureRoot>
+            <StudyCards list={list} words={words} onLeave={navigation.goBack} />
+          </GestureRoot>
+        )
+      }
+    </Loaded>
+  );
+}
