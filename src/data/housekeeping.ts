@@ -22,8 +22,9 @@ async function deleteInTurns(
 export async function tidyDevice(db: Database): Promise<void> {
   const now = db.now();
   for (const table of TABLES) {
+    // A delete's age is told by `updatedAt`, which the server keeps out of the future.
     // An account's delete is kept until the server has heard of it.
-    await deleteInTurns(db, table, 'deletedAt < ? AND (dirty = 0 OR ownerId = ?)', [
+    await deleteInTurns(db, table, 'deletedAt IS NOT NULL AND updatedAt < ? AND (dirty = 0 OR ownerId = ?)', [
       now - LIMITS.purgeAfterMs,
       OFFLINE_OWNER,
     ]);

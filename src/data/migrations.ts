@@ -12,7 +12,7 @@ const SYNCED = `
 /** Partial, so that looking for work to sync or purge costs the same however many rows there are. */
 const syncIndexes = (table: string): string => `
   CREATE INDEX ${table}ToPush ON ${table} (ownerId, id) WHERE dirty = 1;
-  CREATE INDEX ${table}ToPurge ON ${table} (deletedAt) WHERE deletedAt IS NOT NULL;`;
+  CREATE INDEX ${table}ToPurge ON ${table} (updatedAt) WHERE deletedAt IS NOT NULL;`;
 
 /** Entry N takes a database from format N to N + 1. Never edit a released entry: add another. */
 const MIGRATIONS: readonly string[] = [

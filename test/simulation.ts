@@ -1,0 +1,216 @@
+import assert from 'node:assert/strict';
+
+import { purge } from '../server/purge';
+import { ApiError } from '../src/api/http';
+import { tidyDevice } from '../src/data/housekeeping';
+import { createList, deleteList, updateList } from '../src/data/lists';
+import { readMedia, saveMedia } from '../src/data/media';
+import { createProfile, deleteProfile, updateProfile } from '../src/data/profiles';
+import { newRow, saveRows, selectRows } from '../src/data/rows';
+import { addWords, deleteWords, LIST_GONE, restoreWord, updateWord } from '../src/data/words';
+import { DAY, MINUTE } from '../src/spelling/limits';
+import { PARENT_LINKS, type Row, type TableName, type Word } from '../src/spelling/model';
+import { seededRandom } from '../src/spelling/random';
+import { mediaKeysOf } from '../src/spelling/sharing';
+import { picture, sample } from './samples';
+import type { TestServer } from './server';
+import { LIST_DETAILS, openDevice, syncAll, type Device } from './syncedDevice';
+
+const STEPS = 80;
+const SKEWS = [0, 0, 30_000, -30_000, 180 * MINUTE, -180 * MINUTE, 400 * DAY, -400 * DAY];
+const LIVING = 'deletedAt IS NULL';
+
+/** Every edit writes a value that no other does, so this names the edit even when its stamp is clamped. */
+const editOf = (row: Row) => JSON.stringify({ ...row, updatedAt: 0 });
+const parentsOf = (row: Row): string[] => PARENT_LINKS.flatMap(({ column }) => (row as any)[column] ?? []);
+
+/** Three devices edit one account over a bad network. Resolves to the kinds of event that happened. */
+export async function simulate(server: TestServer, seed: number): Promise<Set<string>> {
+  const random = seededRandom(seed);
+  const pick = <Item>(items: readonly Item[]) => items[random(items.length || 1)];
+  const events = new Set<string>();
+  const note = (event: string) => events.add(event);
+  let serial = 0;
+  const unique = () => `v${++serial}`;
+  const newId = () =>
+    `${String(random(1e8)).padStart(8, '0')}-0000-4000-8000-${String(++serial).padStart(12, '0')}`;
+
+  const created = new Map<string, Row>();
+  const everDeleted = new Set<string>();
+  const overwritten = new Set<string>();
+  const acknowledged = new Map<string, number>();
+  let lateRequests: (() => Promise<unknown>)[] = [];
+  let restore: (() => Promise<void>) | undefined;
+  let stormy = true;
+  let restored = false;
+
+  async function withOne<Table extends TableName>(
+    device: Device,
+    table: Table,
+    act: (row: Row<Table>) => Promise<unknown>,
+    clause = LIVING,
+  ) {
+    const row = pick(await device.db.read((sql) => selectRows(sql, table, `${clause} ORDER BY id`)));
+    if (row) await act(row);
+  }
+
+  async function newImage(device: Device) {
+    if (random(3) > 0) return {};
+    const file = picture(`${unique()}.`);
+    await saveMedia(device.db, file);
+    return { imageKey: file.key };
+  }
+
+  const addWord = (d: Device) =>
+    withOne(d, 'lists', async ({ id }) =>
+      addWords(d, id, [{ text: unique(), gradeLevel: 1, ...(await newImage(d)) }]),
+    );
+  const editWord = (d: Device) =>
+    withOne(d, 'words', async ({ id }) => updateWord(d, id, { notes: unique(), ...(await newImage(d)) }));
+  const undoDelete = (d: Device) => (word: Word) =>
+    restoreWord(d, word.id).then(
+      () => updateWord(d, word.id, { notes: unique() }),
+      (error) => assert.equal(error.message, LIST_GONE),
+    );
+  const takeQuiz = (d: Device) =>
+    withOne(d, 'lists', (list) =>
+      withOne(d, 'profiles', (profile) =>
+        d.db.write(async (tx) => {
+          const attempt = { ...sample.attempt(list.id, profile.id), ...newRow(d) };
+          await saveRows(d, tx, 'attempts', [attempt]);
+          await saveRows(d, tx, 'answers', [{ ...sample.answer(attempt.id), ...newRow(d) }]);
+          await saveRows(d, tx, 'activityResults', [
+            { ...sample.activityResult(list.id, profile.id), ...newRow(d) },
+          ]);
+        }),
+      ),
+    );
+  const newList = (d: Device) => createList(d, LIST_DETAILS, [{ text: unique(), gradeLevel: 2 }]);
+  const newProfile = (d: Device) => createProfile(d, { name: unique(), colour: '#5E82FF' });
+
+  const edits: ((d: Device) => Promise<unknown>)[] = [
+    ...[newList, newList, newProfile, newProfile, addWord, addWord, addWord, takeQuiz, takeQuiz],
+    ...Array(6).fill(editWord),
+    (d) => withOne(d, 'lists', ({ id }) => updateList(d, id, { ...LIST_DETAILS, title: unique() })),
+    (d) => withOne(d, 'profiles', ({ id, colour }) => updateProfile(d, id, { name: unique(), colour })),
+    (d) => withOne(d, 'words', ({ id }) => deleteWords(d, [id])),
+    (d) => withOne(d, 'words', undoDelete(d), 'deletedAt IS NOT NULL'),
+    (d) => withOne(d, 'lists', ({ id }) => deleteList(d, id)),
+    (d) => withOne(d, 'profiles', ({ id }) => deleteProfile(d, id)),
+  ];
+
+  async function edit(device: Device) {
+    const before = await device.rows(LIVING);
+    await pick(edits)!(device);
+    const after = await device.rows(LIVING);
+    for (const [id, row] of after) created.set(id, row);
+    for (const [id, row] of before) {
+      if (!after.has(id)) everDeleted.add(id);
+      if (!after.has(id) || editOf(after.get(id)!) !== editOf(row)) overwritten.add(editOf(row));
+    }
+  }
+
+  function unreliable<Input, Output>(device: Device, call: (input: Input) => Promise<Output>) {
+    return async (input: Input) => {
+      const luck = stormy ? random(25) : -1;
+      const lost = new ApiError('unreachable', 'Lost');
+      if (luck === 0 || luck === 1) lateRequests.push(() => call(input));
+      if (luck === 0 || luck === 2) throw lost;
+      const output = await call(input);
+      if (luck === 3 || luck === 4) throw lost;
+      if (luck === 5) await edit(device).then(() => note('edit during a request'));
+      return output;
+    };
+  }
+
+  const devices: Device[] = [];
+  for (const how of ['signUp', 'logIn', 'logIn'] as const) {
+    const device = await openDevice(server, { newId });
+    device.skew = pick(SKEWS)!;
+    await edit(device);
+    await device.signIn('family@example.com', how);
+    const { sync, media } = device.api;
+    const push = unreliable(device, sync.push);
+    sync.push = async (request) => {
+      const reply = await push(request);
+      for (const [index, { outcome }] of reply.results.entries()) {
+        const { id, updatedAt } = request.rows[index]!.row as Row;
+        if (outcome === 'saved') acknowledged.set(id, Math.max(updatedAt, acknowledged.get(id) ?? 0));
+        note(outcome);
+      }
+      return reply;
+    };
+    sync.pull = unreliable(device, sync.pull);
+    media.upload = unreliable(device, media.upload);
+    media.download = unreliable(device, media.download);
+    devices.push(device);
+  }
+
+  async function settle() {
+    stormy = false;
+    await syncAll(...devices);
+    stormy = true;
+  }
+
+  for (let step = 0; step < STEPS; step++) {
+    server.clock.now += pick([0, 0, 1, 500, 20_000])!;
+    const device = pick(devices)!;
+    const luck = random(100);
+    if (luck < 52) {
+      await edit(device);
+    } else if (luck < 84) {
+      await device.sync().catch((error) => assert.equal(error.message, 'Lost'));
+    } else if (luck < 90) {
+      for (const repeat of lateRequests.splice(0))
+        await repeat().then(
+          () => note('late request'),
+          (error) => assert.equal(error.status, 409),
+        );
+    } else if (luck < 92) {
+      device.skew = pick(SKEWS)!;
+    } else if (luck < 96) {
+      // A delete that a restore undid must be offered again before its device purges it.
+      if (restored) await settle();
+      [lateRequests, restore, restored] = [[], undefined, false];
+      server.clock.now += pick([10, 35, 400])! * DAY;
+      await purge(server.context);
+      for (const each of devices) await tidyDevice(each.db);
+    } else if (!restore) {
+      restore = await server.backUp();
+    } else {
+      await restore().then(() => note('restore'));
+      [lateRequests, restored] = [[], true];
+      server.clock.now += 5 * MINUTE;
+    }
+  }
+
+  await settle();
+  const newcomer = await openDevice(server);
+  await newcomer.signIn('family@example.com');
+  await newcomer.sync();
+  const [held, living] = [await newcomer.rows(), await newcomer.rows(LIVING)];
+
+  for (const device of devices) {
+    assert.deepEqual(await device.rows(LIVING), living, 'every device has what the server has');
+    assert.equal((await device.rows('dirty = 1')).size, 0, 'nothing is left to push');
+    for (const key of mediaKeysOf([...living.values()].filter((row) => 'imageKey' in row))) {
+      assert.ok(await readMedia(device.db, key), 'every picture has arrived');
+    }
+  }
+  const mayBeGone = (id: string): boolean =>
+    everDeleted.has(id) || parentsOf(created.get(id)!).some(mayBeGone);
+  for (const id of created.keys())
+    assert.ok(living.has(id) || mayBeGone(id), `${id} is gone, and nobody deleted it`);
+  for (const [id, row] of held) {
+    assert.ok(row.updatedAt >= (acknowledged.get(id) ?? 0), `${id} lost an acknowledged edit`);
+    assert.ok(row.updatedAt <= server.clock.now + 2 * MINUTE, `${id} is stamped in the future`);
+  }
+  for (const [id, row] of living) {
+    assert.ok(!overwritten.has(editOf(row)), `${id} beat an edit or a delete made after seeing it`);
+    assert.ok(
+      parentsOf(row).every((parent) => living.has(parent)),
+      `${id} outlived its parent`,
+    );
+  }
+  return events;
+}
