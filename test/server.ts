@@ -25,8 +25,8 @@ export const SERVER_TABLES: (keyof Tables)[] = [
   'strikes',
 ];
 
-export async function postgresQuery(sql: string) {
-  const client = new pg.Client(POSTGRES_URL);
+export async function postgresQuery(sql: string, url = POSTGRES_URL) {
+  const client = new pg.Client(url);
   await client.connect();
   return client.query(sql).finally(() => client.end());
 }

@@ -67,9 +67,10 @@ export async function simulate(server: TestServer, seed: number): Promise<Set<st
     );
   const editWord = (d: Device) =>
     withOne(d, 'words', async ({ id }) => updateWord(d, id, { notes: unique(), ...(await newImage(d)) }));
+  // Unlike the app, this also undoes other devices' deletes, whose pictures may never have been sent.
   const undoDelete = (d: Device) => (word: Word) =>
     restoreWord(d, word.id).then(
-      () => updateWord(d, word.id, { notes: unique() }),
+      () => updateWord(d, word.id, { notes: unique(), imageKey: null }),
       (error) => assert.equal(error.message, LIST_GONE),
     );
   const takeQuiz = (d: Device) =>
@@ -194,7 +195,7 @@ export async function simulate(server: TestServer, seed: number): Promise<Set<st
     assert.deepEqual(await device.rows(LIVING), living, 'every device has what the server has');
     assert.equal((await device.rows('dirty = 1')).size, 0, 'nothing is left to push');
     for (const key of mediaKeysOf([...living.values()].filter((row) => 'imageKey' in row))) {
-      assert.ok(await readMedia(device.db, key), 'every picture has arrived');
+      assert.ok(await readMedia(device.db, key), `picture ${key} has not arrived`);
     }
   }
   const mayBeGone = (id: string): boolean =>

@@ -17,9 +17,9 @@ const migrations = (blob: string): string[][] => [
 
     `CREATE TABLE entities (${ACCOUNT}, "tableName" text NOT NULL, id text NOT NULL, "changedAt" bigint NOT NULL,
       "deletedAt" bigint, "listId" text, "profileId" text, "attemptId" text, "imageKey" text, "audioKey" text,
-      body text, PRIMARY KEY (id, "accountId", "tableName"))`,
+      body text, PRIMARY KEY ("accountId", "tableName", id))`,
     'CREATE UNIQUE INDEX "entitiesByChange" ON entities ("accountId", "changedAt")',
-    'CREATE INDEX "entitiesToPurge" ON entities ("deletedAt", "accountId") WHERE "deletedAt" IS NOT NULL',
+    'CREATE INDEX "entitiesToPurge" ON entities ("accountId", "deletedAt") WHERE "deletedAt" IS NOT NULL',
     ...['listId', 'profileId', 'attemptId', 'imageKey', 'audioKey'].map(
       (column) => `CREATE INDEX "entitiesBy_${column}" ON entities ("${column}", "accountId", "tableName")
         WHERE "${column}" IS NOT NULL`,

@@ -77,7 +77,7 @@ async function upsert(ledger: Ledger, table: TableName, rows: readonly Row[]): P
     )
     .onConflict((conflict) =>
       conflict
-        .columns(['id', 'accountId', 'tableName'])
+        .columns(['accountId', 'tableName', 'id'])
         .doUpdateSet((eb) =>
           Object.fromEntries(
             (['changedAt', 'body', 'deletedAt', ...LINK_COLUMNS] as const).map((column) => [

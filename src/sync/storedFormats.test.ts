@@ -1,0 +1,84 @@
+import assert from 'node:assert/strict';
+import { copyFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { test, type TestContext } from 'node:test';
+
+import { openPostgres, openSqlite } from '../../server/store/open';
+import type { Engine } from '../../server/store/tables';
+import { openTestScope, sqliteDriver } from '../../test/deviceDatabase';
+import { mediaFile } from '../../test/samples';
+import { ENGINES, freshPostgres, postgresQuery, SERVER_TABLES, START, startServer } from '../../test/server';
+import { openDevice } from '../../test/syncedDevice';
+import { readCachedDefinitions } from '../data/definitionCache';
+import { readMedia } from '../data/media';
+import type { Row } from '../spelling/model';
+
+const FIXTURE = 'test/fixtures/format-1';
+const facts = JSON.parse(readFileSync(`${FIXTURE}.json`, 'utf8'));
+const byId = (...rows: Row[]) => new Map(rows.map((row) => [row.id, row]));
+
+function copyOf(t: TestContext, side: 'server' | 'device') {
+  const dir = mkdtempSync(join(tmpdir(), 'spelling-format-'));
+  t.after(() => rmSync(dir, { recursive: true }));
+  copyFileSync(`${FIXTURE}-${side}.sqlite`, join(dir, side));
+  return join(dir, side);
+}
+
+async function storedServer(t: TestContext, engine: Engine) {
+  const postgres = engine === 'postgres' ? await freshPostgres() : undefined;
+  if (postgres) await postgresQuery(readFileSync(`${FIXTURE}-server.postgres.sql`, 'utf8'), postgres.url);
+  const store = await (postgres ? openPostgres(postgres.url) : openSqlite(copyOf(t, 'server')));
+  const server = await startServer(engine, { store });
+  t.after(() => server.stop().then(postgres?.drop));
+  return server;
+}
+
+function shapeOf({ sqlite }: ReturnType<typeof sqliteDriver>) {
+  const parts = `SELECT part.type, part.name, field.name AS field FROM sqlite_schema AS part
+    LEFT JOIN pragma_table_info(part.name) AS field ORDER BY 1, 2, 3`;
+  return sqlite.prepare(parts).all() as { type: string; name: string }[];
+}
+
+test('a format-1 device database opens whole, in the shape of a new one', async (t) => {
+  const [driver, fresh] = [sqliteDriver(copyOf(t, 'device')), sqliteDriver()];
+  await openTestScope({ driver: fresh });
+  const device = await openDevice({ url: '', clock: { now: START } }, { driver });
+  device.ownerId = facts.accountId;
+
+  assert.deepEqual(shapeOf(driver), shapeOf(fresh));
+  assert.equal(driver.sqlite.pragma('integrity_check', { simple: true }), 'ok');
+  for (const { name } of shapeOf(driver).filter(({ type }) => type === 'table')) {
+    assert.equal((await driver.all(`SELECT 1 FROM ${name} LIMIT 1`)).length, 1, name);
+  }
+  assert.deepEqual(await device.rows('dirty = 0'), byId(...facts.synced));
+  assert.deepEqual(await device.rows('dirty = 1'), byId(...facts.unsynced));
+  for (const key of facts.keys)
+    assert.equal(mediaFile((await readMedia(device.db, key))!.bytes as Buffer, '').key, key);
+  assert.equal((await readCachedDefinitions(device.db, 'harbour', 'en'))?.[0]?.text, 'A sheltered port');
+});
+
+for (const engine of ENGINES) {
+  test(`a format-1 server database on ${engine} opens whole, and syncs on with its device`, async (t) => {
+    const server = await storedServer(t, engine);
+    for (const table of SERVER_TABLES) {
+      assert.notDeepEqual(await server.store.selectFrom(table).selectAll().execute(), [], table);
+    }
+    const user = server.asUser(facts.token);
+    assert.deepEqual(await user.pullAll(), byId(...facts.synced));
+    for (const key of facts.keys)
+      assert.equal(mediaFile((await user.get(`/media/${key}`)).bytes, '').key, key);
+    assert.equal((await user.get(`/shares/${facts.code}`)).body.words[1].text, 'árbol');
+
+    const device = await openDevice(server, { driver: sqliteDriver(copyOf(t, 'device')) });
+    await device.signIn(facts.email);
+    assert.deepEqual(await device.sync(), []);
+    assert.deepEqual(await user.pullAll(), byId(...facts.synced, ...facts.unsynced));
+  });
+}
+
+test('a server database from a newer release is not opened', async (t) => {
+  const file = copyOf(t, 'server');
+  sqliteDriver(file).sqlite.exec('UPDATE format SET version = 999').close();
+  await assert.rejects(openSqlite(file), /newer release/);
+});
