@@ -25,7 +25,9 @@ function describe(voice: SystemVoice & Partial<WebVoice>): Voice {
 }
 
 function publish(voices: Voice[]): void {
-  byLanguage = groupByLanguage(voices);
+  // Browsers can repeat an id, and asking for it always gives its first voice.
+  const seen = new Set<string>();
+  byLanguage = groupByLanguage(voices.filter(({ id }) => !seen.has(id) && seen.add(id)));
   rankedByTag.clear();
   [...listeners].forEach((listener) => listener());
 }

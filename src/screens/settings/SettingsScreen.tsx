@@ -1,0 +1,31 @@
+import { useState, type ReactElement } from 'react';
+
+import { Card } from '../../components/Card';
+import { HeaderCard } from '../../components/HeaderCard';
+import { FORM_WIDTH, Page } from '../../components/Page';
+import { deviceLanguageTag } from '../../lib/locale';
+import { useLists } from '../../store/reads';
+import { SpeechCard } from './SpeechCard';
+import { VoiceRow } from './VoiceRow';
+
+export function SettingsScreen(): ReactElement {
+  const deviceTag = deviceLanguageTag();
+  const listTags = (useLists().data ?? []).map((list) => list.languageTag);
+  const [openTag, setOpenTag] = useState<string>();
+  return (
+    <Page maxWidth={FORM_WIDTH}>
+      <HeaderCard title="Settings" />
+      <SpeechCard sampleLanguageTag={deviceTag} />
+      <Card title="Voices">
+        {[...new Set([deviceTag, ...listTags])].map((tag) => (
+          <VoiceRow
+            key={tag}
+            languageTag={tag}
+            open={tag === openTag}
+            onToggle={() => setOpenTag(tag === openTag ? undefined : tag)}
+          />
+        ))}
+      </Card>
+    </Page>
+  );
+}
