@@ -1,4 +1,2 @@
 /** Browsers have no audio modes. */
 export async function enterPlaybackMode(): Promise<void> {}
-
-export async function enterRecordingMode(): Promise<void> {}

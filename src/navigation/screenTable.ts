@@ -34,6 +34,18 @@ export const screenTable: { [Name in keyof Routes]?: ScreenEntry<Name> } = {
   Students: { component: StudentsScreen, path: 'students', title: 'Students', section: 'Students' },
 
   // Word details and settings
+  WordEditor: {
+    component: later(async () => (await import('../screens/wordEditor/WordEditorScreen')).WordEditorScreen),
+    path: 'lists/:listId/word/:wordId?',
+    title: 'Word',
+    section: 'Lists',
+  },
+  Settings: {
+    component: later(async () => (await import('../screens/settings/SettingsScreen')).SettingsScreen),
+    path: 'settings',
+    title: 'Settings',
+    section: 'Settings',
+  },
 
   // Study, games and results
   Study: {

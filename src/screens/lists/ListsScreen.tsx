@@ -15,11 +15,13 @@ import { deleteList } from '../../data/lists';
 import { useScope } from '../../store/hooks';
 import { useLists } from '../../store/reads';
 import type { ScreenProps } from '../routes';
+import { useReopenWordDraft } from '../wordEditor/wordDraft';
 import { ListCard } from './ListCard';
 
 export function ListsScreen({ navigation }: ScreenProps<'Lists'>): ReactElement {
   const scope = useScope();
   const removal = useAction();
+  useReopenWordDraft();
   return (
     <Page>
       <HeaderCard title="Lists">

@@ -1,0 +1,31 @@
+import { requestRecordingPermissionsAsync, type AudioRecorder } from 'expo-audio';
+import { File } from 'expo-file-system';
+
+import { LIMITS } from '../spelling/limits';
+import { enterPlaybackMode, enterRecordingMode } from './audioMode';
+import { PermissionDenied, type Capture } from './capture';
+import { RECORDING_OPTIONS } from './recordingOptions';
+
+export async function startTake(recorder: AudioRecorder): Promise<void> {
+  if (!(await requestRecordingPermissionsAsync()).granted) throw new PermissionDenied();
+  try {
+    await enterRecordingMode();
+    // Without options, iOS would record over the last take's file.
+    await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
+    // The system keeps to the limit even if the app's own timer is held up.
+    recorder.record({ forDuration: LIMITS.recordingSeconds });
+  } catch (error) {
+    await enterPlaybackMode();
+    throw error;
+  }
+}
+
+export async function endTake(recorder: AudioRecorder): Promise<Capture> {
+  try {
+    await recorder.stop();
+  } finally {
+    await enterPlaybackMode();
+  }
+  if (!recorder.uri) throw new Error('The recorder made no file');
+  return { mimeType: 'audio/mp4', bytes: await new File(recorder.uri).bytes() };
+}

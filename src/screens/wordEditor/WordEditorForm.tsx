@@ -1,0 +1,134 @@
+import Volume from 'lucide-react-native/icons/volume-2';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { BackHeader } from '../../components/BackHeader';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { LeaveGuard } from '../../components/LeaveGuard';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { Row } from '../../components/Row';
+import { useIsWide } from '../../lib/layout';
+import { space } from '../../lib/theme';
+import type { SpellingList, Word } from '../../spelling/model';
+import { NoVoiceBanner } from '../speech/NoVoiceBanner';
+import { useNarrator } from '../speech/useNarrator';
+import { PictureCard } from './PictureCard';
+import { RecordingCard } from './RecordingCard';
+import { useWordEditor } from './useWordEditor';
+import { WordFields } from './WordFields';
+
+type Props = {
+  list: SpellingList;
+  words: readonly Word[];
+  /** The word to open on. Without one the form adds a word. */
+  word: Word | undefined;
+  onClose(): void;
+  onNext(): void;
+};
+
+export function WordEditorForm({ list, words, word, onClose, onNext }: Props): ReactElement {
+  const wide = useIsWide();
+  const narrator = useNarrator(list.languageTag);
+  const editor = useWordEditor(list.id, words, word);
+  const { form, original, recording } = editor;
+  const [imageKey, audioKey] = useWatch({ control: form.control, name: ['imageKey', 'audioKey'] });
+  const [lastSaved, setLastSaved] = useState<string>();
+  const [closing, setClosing] = useState(false);
+
+  // The screen closes a render after the save, once the guard has stood down.
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    if (closing) close();
+  }, [closing]);
+
+  async function save(then: 'close' | 'next'): Promise<void> {
+    if (closing) return;
+    setLastSaved(undefined);
+    const saved = await editor.save();
+    if (saved === undefined) return;
+    if (then === 'close') return setClosing(true);
+    setLastSaved(saved);
+    editor.startNext();
+    onNext();
+  }
+
+  return (
+    <Page
+      header={
+        <>
+          <BackHeader title={original ? 'Edit word' : 'Add word'} subtitle={list.title} onBack={onClose} />
+          <LeaveGuard unsaved={editor.unsaved && !closing} />
+        </>
+      }
+      footer={
+        <>
+          <Notice kind="error" message={editor.saveError} />
+          {!editor.unsaved && <Notice message={lastSaved && `Saved “${lastSaved}”`} />}
+          <Row wrap style={styles.buttons}>
+            <Button
+              variant="secondary"
+              label="Save & next"
+              onPress={() => void save('next')}
+              style={wide ? styles.wideButton : styles.narrowButton}
+            />
+            <Button
+              label="Save"
+              onPress={() => void save('close')}
+              style={wide ? styles.wideButton : styles.narrowButton}
+            />
+          </Row>
+        </>
+      }
+    >
+      {/* The same tree at every width, so that resizing remounts nothing. */}
+      <View style={[styles.stack, wide && styles.sideBySide]}>
+        <View style={wide && styles.main}>
+          <WordFields
+            control={form.control}
+            languageTag={list.languageTag}
+            autoFocus={!original}
+            onMoveTo={form.setFocus}
+            beside={
+              <IconButton
+                variant="tinted"
+                icon={Volume}
+                label="Hear how the quiz says it"
+                keepsFocus
+                disabled={recording.phase !== 'idle'}
+                onPress={() => narrator.say(form.getValues())}
+              />
+            }
+          />
+        </View>
+        <View style={[styles.stack, wide && styles.side]}>
+          <RecordingCard
+            audioKey={audioKey}
+            recording={recording}
+            onDelete={() => editor.setFile('audioKey', null)}
+          >
+            <NoVoiceBanner narrator={narrator} languageTag={list.languageTag} />
+          </RecordingCard>
+          <PictureCard
+            imageKey={imageKey}
+            picture={editor.picture}
+            onPick={editor.pick}
+            onRemove={() => editor.setFile('imageKey', null)}
+          />
+        </View>
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: space.m },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
+  main: { flex: 4 },
+  side: { flex: 3 },
+  buttons: { justifyContent: 'flex-end' },
+  wideButton: { minWidth: 160 },
+  narrowButton: { flexGrow: 1 },
+});

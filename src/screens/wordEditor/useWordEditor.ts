@@ -1,0 +1,110 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useForm, type FieldErrors, type UseFormReturn } from 'react-hook-form';
+
+import { useAction } from '../../components/useAction';
+import { addWords, updateWord } from '../../data/words';
+import { pickPicture, recoverPicture, type PictureSource } from '../../lib/picturePicker';
+import type { Word, WordContent } from '../../spelling/model';
+import { alreadyInList } from '../../spelling/wording';
+import { useScope, useSetting } from '../../store/hooks';
+import { useWordPicture, type WordPicture } from './useWordPicture';
+import { useWordRecording, type WordRecording } from './useWordRecording';
+import { keepingDraft, takeReopenedDraft } from './wordDraft';
+import { blankValues, editedContent, valuesOf, wordFormSchema, type WordValues } from './wordForm';
+
+export type WordEditor = {
+  form: UseFormReturn<WordValues, unknown, WordContent>;
+  /** The word being edited, as it was when the form opened. */
+  original: Word | undefined;
+  picture: WordPicture;
+  recording: WordRecording;
+  pick(source: PictureSource): void;
+  setFile(name: 'imageKey' | 'audioKey', key: string | null): void;
+  /** Resolves to the saved word, or to nothing if it was refused. */
+  save(): Promise<string | undefined>;
+  /** Clears the form for a new word of the same grade. */
+  startNext(): void;
+  saveError: string | null;
+  unsaved: boolean;
+};
+
+const TEXT_FIELDS = ['text', 'phrase', 'antonyms', 'synonyms', 'notes'] as const;
+
+export function useWordEditor(listId: string, words: readonly Word[], word: Word | undefined): WordEditor {
+  const scope = useScope();
+  const [lastGrade, setLastGrade] = useSetting('lastGrade');
+  const [original, setOriginal] = useState(word);
+  const form = useForm({
+    resolver: zodResolver(wordFormSchema),
+    defaultValues: word ? valuesOf(word) : blankValues(lastGrade),
+    shouldFocusError: false,
+  });
+  const setFile: WordEditor['setFile'] = (name, key) => form.setValue(name, key, { shouldDirty: true });
+  const picture = useWordPicture((key) => setFile('imageKey', key));
+  const recording = useWordRecording((key) => setFile('audioKey', key));
+  const write = useAction();
+  const saving = useRef(false);
+
+  const restoreDraft = useEffectEvent(() => {
+    const values = takeReopenedDraft(listId, original?.id);
+    if (!values) return;
+    form.reset(values, { keepDefaultValues: true, keepFieldsRef: true });
+    picture.add(recoverPicture);
+  });
+  useEffect(() => restoreDraft(), []);
+
+  /** The focus scrolls the first fault into view. The grade cannot take it, but sits under the Word field. */
+  function showFault(errors: FieldErrors<WordValues>): void {
+    form.setFocus((!errors.gradeLevel && TEXT_FIELDS.find((name) => errors[name])) || 'text');
+  }
+
+  async function store(content: WordContent): Promise<void> {
+    if (original) {
+      const edits = editedContent(valuesOf(original), form.getValues());
+      if (Object.keys(edits).length > 0) await updateWord(scope, original.id, edits);
+    } else {
+      await addWords(scope, listId, [content]);
+      setLastGrade(content.gradeLevel);
+    }
+  }
+
+  async function save(): Promise<string | undefined> {
+    if (saving.current) return undefined;
+    saving.current = true;
+    let saved: string | undefined;
+    const submit = form.handleSubmit(async (content) => {
+      if (content.text !== original?.text && words.some(({ text }) => text === content.text)) {
+        form.setError('text', { message: alreadyInList(content.text) }, { shouldFocus: true });
+      } else if (await write.run(() => store(content))) {
+        saved = content.text;
+      }
+    }, showFault);
+    if ((await recording.finish()) && (await picture.finish())) await submit();
+    saving.current = false;
+    return saved;
+  }
+
+  // On a new word, a grade alone is nothing to lose.
+  const edited = Object.keys(form.formState.dirtyFields).some((name) => original || name !== 'gradeLevel');
+  return {
+    form,
+    original,
+    picture,
+    recording,
+    setFile,
+    save,
+    startNext() {
+      setOriginal(undefined);
+      // Without its references the form could not move the focus.
+      form.reset(blankValues(form.getValues('gradeLevel')), { keepFieldsRef: true });
+      form.setFocus('text');
+    },
+    saveError: write.error,
+    unsaved: edited || recording.phase !== 'idle' || picture.storing,
+    pick(source) {
+      const draft = { ownerId: scope.ownerId, listId, wordId: original?.id, values: form.getValues() };
+      picture.add(() => keepingDraft(draft, () => pickPicture(source)));
+    },
+  };
+}
