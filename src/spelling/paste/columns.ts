@@ -32,25 +32,28 @@ function roleNamed(cell: string): Role | undefined {
   return named(LIST_NAMES) || /^(?:term|text)$/.test(words.join(' ')) ? 'word' : undefined;
 }
 
+/** "Words | Bonus" heads two lists. */
+const SECOND_LIST = /\b(?:challenge|bonus|tricky|extension)\b/i;
+
+const isNumber = (cell = ''): boolean => numberIn(cell) !== undefined;
+
 /** The roles that a row of headings gives its columns. "word, test, week" is a list, not headings. */
 export function rolesFromHeader(cells: string[], next: string[], delimiter: string): Role[] | undefined {
+  const isData = (cell: string, at: number): boolean =>
+    isSentence(cell) || (isNumber(cell) && isNumber(next[at]));
   if (cells.length > SAMPLE) return undefined;
   const roles = cells.map(roleNamed);
-  const first = roles.indexOf('word');
-  if (first < 0 || tokens(next[first] ?? '').length > 4) return undefined;
+  const below = (role: Role): string => next[roles.indexOf(role)] ?? '';
+  if (!roles.includes('word') || tokens(below('word')).length > 4 || cells.some(isData)) return undefined;
+
   const filled = cells.filter((cell) => cell.trim() !== '');
-  const named = roles.filter((role) => role && role !== 'word');
-  const holdsData =
-    named.includes('phrase') ||
-    (named.includes('grade') && next.some((cell) => numberIn(cell) !== undefined));
-  const standsOut =
-    !filled.some(startsSmall) && (named.length > 0 || (delimiter !== ',' && filled.length > 1));
-  const allNamed = named.length > 0 && roles.filter(Boolean).length === filled.length;
-  // "Spelling words | Challenge words" heads two lists, and so does "Words | Bonus".
-  const isListName = (at: number): boolean =>
-    plainWords(cells[at] ?? '').some((word) => /^(?:challenge|bonus|tricky|extension)$/.test(word));
-  if (!holdsData && !standsOut && !allNamed) return undefined;
-  return roles.map((role, at) => role ?? (isListName(at) ? 'word' : 'other'));
+  const namesOthers = roles.some((role) => role && role !== 'word');
+  const allNamed = namesOthers && roles.filter(Boolean).length === filled.length;
+  const holdsData = tokens(below('phrase')).length > 2 || isNumber(below('grade'));
+  const overSmall = delimiter !== ',' && filled.length > 1 && startsSmall(below('word'));
+  const standsOut = !filled.some(startsSmall) && (namesOthers || overSmall);
+  if (!allNamed && !holdsData && !standsOut) return undefined;
+  return roles.map((role, at) => role ?? (SECOND_LIST.test(cells[at] ?? '') ? 'word' : 'other'));
 }
 
 function countsUp(numbers: (number | undefined)[]): boolean {
@@ -93,19 +96,13 @@ export function rolesFromCells(allRows: string[][]): Role[] | undefined {
   }
   const count = (wanted: Role): number => roles.filter((role) => role === wanted).length;
   const first = roles.indexOf('word');
-  // In "1 | boat | 3 | road" every number belongs to the word after it.
-  if (
-    count('word') > 1 &&
-    roles.every((role, at) => role !== 'word' || /number|grade/.test(roles[at - 1] ?? ''))
-  ) {
-    if (count('phrase') === 0) return undefined;
-  }
   if (first < 0 || count('phrase') + count('grade') === 0) return undefined;
-  if (
-    isMostly(rows, (row) => /[:\d]/.test(row[first] ?? '') && plainWords(row[first] ?? '').some(isTitleWord))
-  )
-    return undefined;
-  if (rows.length === 1 && WEEKDAYS.has(plain(rows[0]?.[first] ?? ''))) return undefined;
+  // In "1 | boat | 3 | road" every number belongs to the word after it.
+  const numbered = roles.every((role, at) => role !== 'word' || /number|grade/.test(roles[at - 1] ?? ''));
+  if (numbered && count('word') > 1 && count('phrase') === 0) return undefined;
+  const isTitle = (cell = ''): boolean => /[:\d]/.test(cell) && plainWords(cell).some(isTitleWord);
+  const isDate = rows.length === 1 && WEEKDAYS.has(plain(rows[0]?.[first] ?? ''));
+  if (isDate || isMostly(rows, (row) => isTitle(row[first]))) return undefined;
   const sideBySide = count('word') <= Math.max(count('phrase'), count('grade'));
   return roles.map((role, at) => {
     if (sideBySide && count('word') > 1) return role;

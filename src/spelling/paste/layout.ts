@@ -6,21 +6,29 @@ import { LIST_NAMES, STOCK_PHRASE, WEEKDAYS } from './vocabulary';
 /** A row that gave words. `lone` is its entry if that is all it has: only such a row can be a heading. */
 type WordRow = { row: Row; entries: Entry[]; lone?: Entry; afterSignOff: boolean };
 
+/** A name, a job and a school at most. */
+const SIGNATURE_ROWS = 4;
+
 function wordRows(rows: Row[]): WordRow[] {
   const found: WordRow[] = [];
+  let rowsLeft = rows.filter((row) => row.items.some(isEntry)).length;
   let afterSignOff = false;
   for (const row of rows) {
     const entries = row.items.filter(isEntry);
     const [first] = entries;
     const lone = row.items.length === 1 && !first?.marked && !first?.phrase ? first : undefined;
-    if (first) found.push({ row, entries, lone, afterSignOff });
-    if (first && (!lone || startsSmall(lone.text))) afterSignOff = false;
-    const signsOff = row.items.some((item) => isSkip(item) && item.reason === REASONS.signOff);
-    if (
-      (found.length > 1 || found[0]?.entries[1]) &&
-      (signsOff || (lone?.doubt === REASONS.signOff && row.afterBlank))
-    )
-      afterSignOff = true;
+    const previous = found.at(-1);
+    // A bare "Thanks" signs off only when a blank line parts it from a list that has none inside.
+    const setApart = row.afterBlank && (!previous?.lone || !previous.row.afterBlank);
+    const signsOff =
+      row.items.some((item) => isSkip(item) && item.reason === REASONS.signOff) ||
+      (lone?.doubt === REASONS.signOff && setApart);
+    const hasList = found.length > 1 || (previous?.entries.length ?? 0) > 1;
+    if (signsOff && hasList && rowsLeft <= SIGNATURE_ROWS) afterSignOff = true;
+    if (!first) continue;
+    if (!lone || startsSmall(lone.text)) afterSignOff = false;
+    found.push({ row, entries, lone, afterSignOff });
+    rowsLeft -= 1;
   }
   return found;
 }
@@ -31,7 +39,7 @@ function leadingHeadings(rows: WordRow[]): WordRow[] {
   const runs = runsOf(rows, (a, b) => Boolean(a.lone) === Boolean(b.lone));
   return runs.flatMap((run, at) => {
     const next = runs[at + 1]?.[0]?.entries ?? [];
-    if (!run[0]?.lone || run.length > 3 || run.length >= listed) return [];
+    if (!run[0]?.lone || run.length > 3 || run.length > listed) return [];
     const numbered = next[0]?.number !== undefined;
     const opensList = numbered || (next[0]?.marked ? at === 0 || run[0].row.afterBlank : next.length > 2);
     return run.filter(({ lone: { text = '', doubt } = {} }) => {
@@ -47,12 +55,8 @@ function weekdayHeadings(rows: WordRow[]): WordRow[] {
   const [opening, ...runs] = runsOf(rows, (_, b) => !isDay(b));
   if (!opening || !isDay(opening[0]) || runs.length === 0) return [];
   const days = [opening, ...runs];
-  return days.every(
-    (run) =>
-      run.length > 2 || (run[1]?.row.afterBlank === false && days.every((day) => day[0]?.row.afterBlank)),
-  )
-    ? days.flatMap((run) => run.slice(0, 1))
-    : [];
+  const inBlocks = days.every(([day, word]) => day?.row.afterBlank && word?.row.afterBlank === false);
+  return inBlocks || days.every((run) => run.length > 2) ? days.flatMap((run) => run.slice(0, 1)) : [];
 }
 
 /** What most of the list's entries are like. */
@@ -101,10 +105,12 @@ function isColumnHeadings({ row, entries }: WordRow, next?: WordRow): boolean {
 function misfit(wordRow: WordRow, next: WordRow | undefined, habits: Habits): string | undefined {
   const { row, lone, entries, afterSignOff } = wordRow;
   if (isColumnHeadings(wordRow, next)) return REASONS.header;
+  // "-tion" above "nation" is the pattern, not a word with a bullet.
+  if (/^-\p{L}/u.test(row.text) && next?.lone?.text.endsWith(row.text.slice(1).trim())) return REASONS.title;
   if (!lone) return entries[0]?.phrase && !habits.paired ? entries[0].doubt : undefined;
   const { text, doubt } = lone;
   if (startsSmall(text)) return row.afterBlank && next ? doubt : undefined;
-  if (afterSignOff || (doubt === REASONS.signOff && next?.afterSignOff)) return REASONS.signOff;
+  if (afterSignOff) return REASONS.signOff;
   if (doubt === REASONS.sentence) return habits.short ? doubt : undefined;
   if (doubt) return habits.small || habits.marked ? doubt : undefined;
   const unlisted = habits.marked && habits.small && startsCapital(text) && tokens(text).length > 1;

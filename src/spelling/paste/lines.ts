@@ -1,6 +1,6 @@
 import { withoutInvisibles } from '../text';
 import { type Line, REASONS, type Row } from './items';
-import { endsSentence, startsSmall, tokens } from './shape';
+import { endsSentence, isWordPart, runsOf, startsSmall, tokens } from './shape';
 
 /** Emoji and the boxes and ticks of a worksheet. */
 const PICTURES = /[\u2600-\u27bf\u2b00-\u2bff\u{1f000}-\u{1faff}][\ufe0f\u200d]*/gu;
@@ -26,6 +26,10 @@ function carriesOn({ text, afterBlank }: Line): boolean {
   return !afterBlank && /^ *\p{Ll}/u.test(text) && !/\t|: *\S| [-–—] /.test(text);
 }
 
+function joined(lines: Line[]): Line {
+  return { afterBlank: false, ...lines[0], text: lines.map(({ text }) => text).join(' ') };
+}
+
 /** Emails and PDFs break a long sentence at the margin. Its last line would otherwise be read as a word. */
 function withSentencesRejoined(lines: Line[]): Line[] {
   const result: Line[] = [];
@@ -40,11 +44,7 @@ function withSentencesRejoined(lines: Line[]): Line[] {
           : undefined;
       result.push(line);
     } else if (ends && (wide || line.text.split(',').length < 3)) {
-      const parts = [...result.splice(openAt), line];
-      result.push({
-        text: parts.map(({ text }) => text).join(' '),
-        afterBlank: parts[0]?.afterBlank ?? false,
-      });
+      result.push(joined([...result.splice(openAt), line]));
       openAt = undefined;
     } else {
       if (!wide) openAt = undefined;
@@ -52,6 +52,26 @@ function withSentencesRejoined(lines: Line[]): Line[] {
     }
   }
   return result;
+}
+
+/** "knee, knock," and then "knife and knot." are one list. */
+function withListsRejoined(lines: Line[]): Line[] {
+  const carriesList = (a: Line, b: Line): boolean =>
+    a.text.trimEnd().endsWith(',') &&
+    a.text.includes(', ') &&
+    carriesOn(b) &&
+    endsSentence(b.text) &&
+    !b.text.includes('"');
+  return runsOf(lines, carriesList).map(joined);
+}
+
+/** "a)", "B.", "iv." and the "o" that Word gives for a hollow bullet. */
+const LETTER_MARKER = /^ *(?:\(?(?:[a-z]|[ivx]{2,4})[.)]\s+|o(?:\t| {2}))(?=\S)/i;
+
+/** One such line alone may be a word, such as "T. rex". */
+function withLettersAsBullets(lines: Line[]): Line[] {
+  if (lines.filter(({ text }) => LETTER_MARKER.test(text)).length < 2) return lines;
+  return lines.map((line) => ({ ...line, text: line.text.replace(LETTER_MARKER, '• ') }));
 }
 
 /** A spreadsheet quotes a cell that holds a line break. */
@@ -69,12 +89,13 @@ export function splitLines(text: string): (Line | Row)[] {
     .replace(/\r\n|[\r\v\f\x85\u2028\u2029]/g, '\n')
     .replace(CELL_WITH_BREAK, (_, start: string, end: string) => `${start} ${end.replace(/\n/g, ' ')}`);
   for (const raw of unbroken.split('\n')) {
-    // An empty row of a spreadsheet is a blank line too.
-    const blank = /^[\s,;>]*$/.test(raw);
+    // An empty row of a spreadsheet and a row of stars are blank lines too. A table's rule is not.
+    if (raw.includes('|') && !isWordPart(raw)) continue;
+    const blank = !isWordPart(raw);
     const stamp = CHAT_STAMP.exec(raw)?.[0] ?? '';
     if (stamp) lines.push({ text: '', afterBlank: true, items: [{ text: stamp, reason: REASONS.name }] });
     if (!blank) lines.push({ text: undecorated(raw.slice(stamp.length)), afterBlank });
     afterBlank = blank;
   }
-  return withSentencesRejoined(lines);
+  return withListsRejoined(withSentencesRejoined(withLettersAsBullets(lines)));
 }

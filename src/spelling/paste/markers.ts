@@ -8,8 +8,7 @@ export type Segment = { text: string; marked: boolean; number?: number };
 const NUMBER =
   /(^|[\s,;|、，،])[(（[#]?(\p{Nd}{1,4})(?:( ?(?:\.\)|\.-|[.)）\]:、．]|[,;](?=\p{L})|[-–](?=\s|\p{L}{2})))(?!\p{Nd})|(?=[\s|]|$))/gu;
 const BULLETS = /[•·●○◦▪▫■□▢‣⁃►▶▸→⇒①-⑳\uf000-\uf0ff]/;
-const OPENING_BULLET =
-  /^(?:[-–—+] ?|\* |\[[ xX]?\] ?|\( ?\) ?|o(?:\t| {2})|\(?(?:[a-zA-Z]|[ivx]{2,4})\)\s|(?:[a-z]|[ivx]{2,4})\.\s|[A-Z]\.\s+(?=\p{Ll}))+/u;
+const OPENING_BULLET = /^(?:[-–—+] ?|\* |\[[ xX]?\] ?|\( ?\) ?){1,3}/;
 
 function byBullets(text: string): Segment[] {
   const rest = text.replace(OPENING_BULLET, '');

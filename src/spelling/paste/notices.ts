@@ -19,6 +19,8 @@ export type Notice = { reason: string; sure: boolean };
 const sure = (reason: string): Notice => ({ reason, sure: true });
 const unsure = (reason: string): Notice => ({ reason, sure: false });
 
+const LONGEST_TITLE = 8;
+
 export const isAddress = (text: string): boolean => /\w:\/\/|\bwww\.\w|\w@\w/.test(text);
 
 export function isTitleWord(word: string): boolean {
@@ -39,7 +41,7 @@ function opensWith(words: string[], openings: Set<string>): boolean {
 export function courtesyNotice(text: string): Notice | undefined {
   if (startsSmall(text)) return undefined;
   const words = plainWords(text);
-  const addressed = /[,!،]/.test(text) || words.length > 3;
+  const addressed = /[,!،]/.test(text) || (words.length > 3 && tokens(text).some(startsSmall));
   if (opensWith(words, known.GREETINGS)) {
     const whole = known.GREETINGS.has(words.join(' '));
     return { reason: REASONS.greeting, sure: addressed || !whole };
@@ -60,7 +62,7 @@ function titleNotice(text: string, words: string[], size: number): Notice | unde
   if (known.STOCK_PHRASE.test(phrase)) return { reason: REASONS.title, sure: size > 2 || !startsSmall(text) };
   const namesList = words.some((word) => known.LIST_NAMES.has(word));
   if (startsSmall(text)) return size === 2 && words[1] === 'words' ? unsure(REASONS.title) : undefined;
-  if (!words.some(isTitleWord)) return undefined;
+  if (size > LONGEST_TITLE || !words.some(isTitleWord)) return undefined;
   return { reason: REASONS.title, sure: size > 2 || (size === 2 && (namesList || words.every(isTitleWord))) };
 }
 
@@ -68,8 +70,11 @@ function sentenceNotice(text: string, words: string[], size: number): Notice | u
   const linked = words.some((word) => known.LINKING_WORDS.has(word));
   if (isSentence(text) && (linked || !startsSmall(text))) return sure(REASONS.sentence);
   if (!startsCapital(text)) return undefined;
-  if (size >= 4 && isMostly(tokens(text).slice(1), startsSmall))
-    return { reason: REASONS.sentence, sure: linked };
+  if (size >= 4 && isMostly(tokens(text).slice(1), startsSmall)) {
+    // The capital of "I" says nothing about a sentence.
+    return { reason: REASONS.sentence, sure: linked && words[0] !== 'i' };
+  }
+  if (size === 3 && startsSmall(tokens(text)[1] ?? '') && words[1] !== 'of') return unsure(REASONS.note);
   return size === 2 && endsSentence(text) ? unsure(REASONS.sentence) : undefined;
 }
 

@@ -1,7 +1,8 @@
-import { splitAtCommas, splitAtGaps } from './cells';
+import { splitAtGaps } from './cells';
 import { type Entry, isEntry, type Item, REASONS } from './items';
 import { splitAtMarkers } from './markers';
-import { courtesyNotice, isAddress, isDate, isTitleWord, noticeFor } from './notices';
+import { isAddress, isTitleWord, noticeFor } from './notices';
+import { type Context, listIn, readAfterLeadIn, readList, readPiece, size, skip } from './runningList';
 import {
   endsSentence,
   hasDigits,
@@ -12,77 +13,13 @@ import {
   plainWords,
   startsCapital,
   startsSmall,
-  tokens,
   UNSPACED_SCRIPT,
   usesWord,
 } from './shape';
-import { ABBREVIATIONS, FORM_FIELDS, LIST_NAMES, PRACTICE_STEPS, WEEKDAYS } from './vocabulary';
-
-/** `labels` counts the labels already taken off the line, which bounds the recursion. */
-type Context = { conjunctions: string[]; marked: boolean; numbered: boolean; labels: number };
+import { ABBREVIATIONS, FORM_FIELDS, PRACTICE_STEPS, WEEKDAYS } from './vocabulary';
 
 const MOST_LABELS = 3;
 const LABEL_END = /[:：](?!\/\/|\d)| [-–—=] |—| [-–](?=\p{Lu})|[-–] (?=\p{Lu})|=/u;
-
-const skip = (text: string, reason: string): Item[] => (hasLetters(text) ? [{ text, reason }] : []);
-const size = (text: string): number => tokens(text.replace(/\([^()]{0,80}\)/g, '')).length;
-
-function readPiece(text: string, marked: boolean): Item[] {
-  if (!hasLetters(text)) return [];
-  const notice = noticeFor(text.replace(/ \([^()]{0,200}\)$/, ''), marked);
-  if (notice?.sure) return skip(text, notice.reason);
-  const unspaced = tokens(text).every((token) => UNSPACED_SCRIPT.test(token));
-  return (unspaced ? tokens(text) : [text]).map((piece) => ({ text: piece, marked, doubt: notice?.reason }));
-}
-
-/** "knife and knot" ends a list of two or more, unless "and" is inside other entries too. */
-function withLastAndSplit(parts: string[], conjunctions: string[]): string[] {
-  const andAt = (part: string): number => part.split(' ').findIndex((word) => conjunctions.includes(word));
-  const [last = '', others] = [parts.at(-1), parts.slice(0, -1)];
-  const [words, at] = [last.split(' '), andAt(last)];
-  if (at < 0 || at === words.length - 1 || others.some((part) => andAt(part) > 0)) return parts;
-  return [...others, words.slice(0, at).join(' '), words.slice(at + 1).join(' ')].filter(hasLetters);
-}
-
-/** The entries of a list written along a line, or nothing if its commas are those of a sentence or a title. */
-function listIn(text: string, { conjunctions }: Context): string[] | undefined {
-  const dashed = text.split(/ [-–—] /);
-  const cut = (dashed.length > 2 ? dashed.flatMap(splitAtCommas) : splitAtCommas(text)).filter(hasLetters);
-  if (cut.length < 2 || isDate(text) || PRACTICE_STEPS.test(plain(text)) || /[:：]/.test(text))
-    return undefined;
-  const parts = withLastAndSplit(cut, conjunctions);
-  const isProse = (part: string): boolean => noticeFor(part)?.sure ?? false;
-  if ((cut.length === 2 && courtesyNotice(text)) || (parts.length === 2 && parts.some(isProse)))
-    return undefined;
-  if (UNSPACED_SCRIPT.test(text))
-    return endsSentence(text) && parts.some((part) => part.length > 6) ? undefined : parts;
-  const long = parts.filter((part) => size(part) > 3).length;
-  const proseLike = !startsSmall(text) && endsSentence(text);
-  if (proseLike && (long > 0 || size(text) > parts.length * 2)) return undefined;
-  return long * 2 < parts.length ? parts : undefined;
-}
-
-function readList(parts: string[], context: Context): Item[] {
-  return parts.flatMap((part) => {
-    const items = readPiece(part, size(part) < 3 && !(hasDigits(part) && plainWords(part).some(isTitleWord)));
-    return items.map((item) => (isEntry(item) ? { text: item.text, marked: context.marked } : item));
-  });
-}
-
-/** "This week's words are cat, dog and hat." */
-function readAfterLeadIn(text: string, context: Context): Item[] | undefined {
-  const [opening = '', ...others] = splitAtCommas(text);
-  const words = opening.split(' ');
-  const announces = plainWords(opening).some(
-    (word) => LIST_NAMES.has(word) || /^(?:practi[sc]e|learn)$/.test(word),
-  );
-  if (words.length < 3 || !announces || others.length === 0) return undefined;
-  const start = opening.lastIndexOf(' ') + 1;
-  const parts = listIn(text.slice(start), context);
-  if (!parts || parts.length < 3 || !isMostly(parts.slice(1), (part) => size(part) === 1)) return undefined;
-  if (LIST_NAMES.has(plain(parts[0] ?? ''))) return undefined;
-  return [...skip(text.slice(0, start).trim(), REASONS.label), ...readList(parts, context)];
-}
 
 function looksLikeLabel(text: string): boolean {
   const words = plainWords(text);
@@ -95,47 +32,48 @@ function looksLikeLabel(text: string): boolean {
   );
 }
 
-/** Two sides of a colon or a dash: a label and its words, or a word and its sentence. */
-function readSides(text: string, left: string, right: string, context: Context): Item[] {
+/** A line cut at its first colon or dash. */
+type Sides = { text: string; left: string; right: string; colon: boolean };
+
+function readLabelled({ text, left, right, colon }: Sides, context: Context): Item[] {
+  const items = readSegments(right, { ...context, labels: context.labels + 1 });
+  const [first, second] = items.filter(isEntry);
+  // "Week 3 - Long vowels" is all title, but "Bonus: February" has a word.
+  const wordy = hasDigits(left) || size(right) > 1;
+  const isSubtitle = !second && !first?.marked && wordy && (!startsSmall(right) || !colon);
+  if (!first || isSubtitle) return skip(text, noticeFor(text)?.reason ?? REASONS.title);
+  return [...skip(left, REASONS.label), ...items];
+}
+
+/** Whether an unknown left side names a group: "Nouns: cat", "red: cat, dog" or "ai - rain, wait". */
+function namesGroup({ left, right, colon }: Sides, list: string[] | undefined, context: Context): boolean {
+  if (!list) return colon && !context.marked && !startsSmall(left) && startsSmall(right) && size(right) === 1;
+  const isPattern = isMostly(list, (word) => plain(word).includes(plainWords(left)[0] ?? ''));
+  return !context.numbered && (colon || isPattern || !startsSmall(left));
+}
+
+/** A label and its words, or a word and what is said about it. */
+function readSides(sides: Sides, context: Context): Item[] {
+  const { text, left, right } = sides;
   const { marked, numbered } = context;
   const isField = FORM_FIELDS.has(plain(left)) && !startsSmall(left) && !numbered;
   const isLabel = isField || (numbered ? size(left) > 3 : looksLikeLabel(left));
   if (!hasLetters(right)) {
     return marked && !isLabel ? readPiece(left, marked) : skip(text, isField ? REASONS.label : REASONS.title);
   }
+  const parts = listIn(right, context.conjunctions);
+  const list = parts && isMostly(parts, (part) => size(part) === 1) ? parts : undefined;
   const pair: Entry = { text: left, phrase: right, marked };
-  const inner = { ...context, marked: false, labels: context.labels + 1 };
-  const list = listIn(right, inner);
-  const shortList = list !== undefined && isMostly(list, (part) => size(part) === 1);
-  const illustrates = size(left) <= 3 && usesWord(right, left) && !shortList;
+  const illustrates = !list && size(left) <= 3 && usesWord(right, left);
   if (illustrates && (!isLabel || (size(left) === 1 && isSentence(right)))) return [pair];
   if (isField) return skip(text, REASONS.label);
-
-  const afterColon = /[:：]/.test(text.charAt(left.length) + text.charAt(left.length + 1));
-  const namesGroup =
-    afterColon &&
-    !startsSmall(left) &&
-    !marked &&
-    !noticeFor(right)?.sure &&
-    startsSmall(right) &&
-    size(right) === 1;
-  if (isLabel || namesGroup || (shortList && !numbered)) {
-    const items = readSegments(right, inner);
-    const entries = items.filter(isEntry);
-    // "Week 3 - Long vowels" is all title.
-    const isSubtitle =
-      entries.length === 1 &&
-      !entries[0]?.marked &&
-      (hasDigits(left) || size(right) > 1) &&
-      (!startsSmall(right) || !afterColon);
-    if (entries.length === 0 || isSubtitle) return skip(text, noticeFor(text)?.reason ?? REASONS.title);
-    return [...skip(left, REASONS.label), ...items];
-  }
-  if (size(right) > 1 || UNSPACED_SCRIPT.test(right)) {
+  if (isLabel || namesGroup(sides, list, context)) return readLabelled(sides, context);
+  if (!list && (size(right) > 1 || UNSPACED_SCRIPT.test(right))) {
     return [startsCapital(left) && !marked ? { ...pair, doubt: REASONS.sentence } : pair];
   }
-  // "happy - happily" is two forms to learn. "chien - dog" is a word and a gloss.
-  const related = plain(left).slice(0, 3) === plain(right).slice(0, 3);
+  // "happy - happily" and "do not - don't" are two forms to learn. "chien - dog" is a word and a gloss.
+  const opening = /['’]/.test(right) ? 1 : 3;
+  const related = !list && plain(left).slice(0, opening) === plain(right).slice(0, opening);
   return [...readPiece(left, marked), ...(related ? readPiece(right, marked) : skip(right, REASONS.note))];
 }
 
@@ -166,13 +104,14 @@ function sentencesIn(text: string): string[] {
 
 function readClause(text: string, context: Context): Item[] {
   const end = context.labels < MOST_LABELS && !isAddress(text) ? LABEL_END.exec(text) : null;
-  const whole = listIn(text, context);
+  const whole = listIn(text, context.conjunctions);
   const left = text.slice(0, end?.index);
-  const dashesList = whole && text.split(/ [-–—] /).length > 2 && !looksLikeLabel(left);
+  const dashesList =
+    whole && text.split(/ [-–—] /).length > 2 && !looksLikeLabel(left) && !whole.some(isSentence);
   if (end && !dashesList && !/\([^)]*$/.test(left.slice(-80))) {
     const right = text.slice(end.index + end[0].length).trim();
     return hasLetters(left)
-      ? readSides(text, left.trim(), right, context)
+      ? readSides({ text, left: left.trim(), right, colon: /[:：]/.test(end[0]) }, context)
       : readClause(right, { ...context, labels: context.labels + 1 });
   }
   return (
@@ -215,7 +154,7 @@ function readSegments(line: string, outer: Context): Item[] {
 
 /** A line that says what it is, whatever words are in it. */
 function wholeLineReason(text: string): string | undefined {
-  if (/^#{1,6} /.test(text)) return REASONS.title;
+  if (/^(?:#{1,6} |```)/.test(text)) return REASONS.title;
   if (/^sep=.$/.test(text)) return REASONS.label;
   const words = plainWords(text);
   if (PRACTICE_STEPS.test(words.join(' ')) && words.length <= 8 && !startsSmall(text)) return REASONS.header;

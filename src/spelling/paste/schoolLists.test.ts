@@ -21,6 +21,9 @@ it.each(pastedLists)('$why', ({ text, languageTag, words }) => {
 });
 
 reads('emails and messages', [
+  ['Dear parents, the words are light, night and sight. Thank you!', 'light|night|sight'],
+  ['light, night,\nsight and might.', 'light|night|sight|might'],
+  ['```text\ncat\ndog\n```', 'cat|dog'],
   [
     'Dear Parents,\n\nHere are this week’s spellings:\n\nbecause\nfriend\npeople\n\nKind regards,\nMrs Patel\nYear 2 Teacher\nOakfield School',
     'because|friend|people',
@@ -58,6 +61,12 @@ reads('emails and messages', [
 ]);
 
 reads('newsletters and worksheets', [
+  ['apple\nbanana\n\nPractice every night\nSee you Monday', 'apple|banana'],
+  ['-tion\nnation\nstation\n-sion\ntension', 'nation|station|tension'],
+  ['Name\nDate\n1. cat\n2. dog', 'cat|dog'],
+  ['Week 1, cat, dog\nWeek 2, hat, log', 'cat|dog|hat|log'],
+  ['big - large, huge\nsmall - tiny, little', 'big|small'],
+  ['ai - rain, wait\nay - play, stay', 'rain|wait|play|stay'],
   [
     'Oakfield Primary School\nYear 4 Newsletter\n15 January 2027\n\nSpellings\nearly\nearth\nheard',
     'early|earth|heard',
@@ -175,6 +184,14 @@ reads('words with sentences', [
 
 reads('tables', [
   [
+    'Spelling\t3\tMy spelling is good.\nTest\t2\tThe test is easy.',
+    'Spelling=My spelling is good.#3|Test=The test is easy.#2',
+  ],
+  ['Word\tWork\nWorld\tWorm', 'Word|Work|World|Worm'],
+  ['word, sentence, noun\nverb, comma, letter', 'word|sentence|noun|verb|comma|letter'],
+  ['Autumn list\t\nson\t2\nsun\t1\nTotal\t3', 'son#2|sun#1'],
+  ['son\tn/a\nsun\t1\nbury\t4', 'son|sun#1|bury#4'],
+  [
     '| Word | Sentence |\n|---|---|\n| son | He is my son. |\n| sun | The sun is hot. |',
     'son=He is my son.|sun=The sun is hot.',
   ],
@@ -228,6 +245,12 @@ reads('shorthand', [
 ]);
 
 reads('words that look like something else', [
+  ['Been\n\nBefore\n\nBest\n\nBoth\n\nBuy', 'Been|Before|Best|Both|Buy'],
+  ['for funny go help here\nI in is it jump', 'for|funny|go|help|here|I|in|is|it|jump'],
+  ['fossil\nT. rex\npre-K\nCOVID-19', 'fossil|T. rex|pre-K|COVID-19'],
+  ['I. Cat\nII. Dog\nIII. Hat', 'Cat|Dog|Hat'],
+  ['15 January\n1 cat\n2 May', 'cat|May'],
+  ["do not - don't\nwe are - we're", "do not|don't|we are|we're"],
   ['Monday\nTuesday\nWednesday\nThursday', 'Monday|Tuesday|Wednesday|Thursday'],
   ['Monday, Tuesday, Wednesday, week, month', 'Monday|Tuesday|Wednesday|week|month'],
   ['Wednesday\nbecause\nFebruary\nfriend', 'Wednesday|because|February|friend'],

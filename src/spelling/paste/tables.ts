@@ -28,8 +28,6 @@ function cut(line: Line): CutLine {
     : { ...line, cells: [line.text] };
 }
 
-const isRule = ({ text }: Line): boolean => /^[\s|:+=-]+$/.test(text);
-
 /** Cells past the last heading are the rest of an unquoted sentence that had a comma in it. */
 function fitted({ cells, delimiter }: CutLine, roles: Role[]): string[] {
   const at = roles.lastIndexOf('phrase');
@@ -44,13 +42,16 @@ function fitted({ cells, delimiter }: CutLine, roles: Role[]): string[] {
 }
 
 /** One word with the cells that belong to it. */
-function readRecord(cells: { role: Role; text: string }[]): Item[] {
+function readRecord(cells: { role: Role; text: string }[], isLast: boolean): Item[] {
   const cell = (wanted: Role): string => cells.find(({ role }) => role === wanted)?.text ?? '';
   const [word, phrase, grade] = [cell('word'), cell('phrase'), cell('grade')];
   if (!hasLetters(word)) return hasLetters(phrase) ? [{ text: phrase, reason: REASONS.noWord }] : [];
   const alone = !hasLetters(phrase) && !isWordPart(grade);
   const notice = noticeFor(word, !alone || cell('number') !== '');
   if (notice?.sure) return [{ text: [word, phrase].join(' ').trim(), reason: notice.reason }];
+
+  const isSum = isLast && phrase === '' && /^(?:Total|TOTAL)$/.test(word);
+  if (isSum) return [{ text: word, reason: REASONS.label }];
 
   const [segment, ...more] = splitAtMarkers(word);
   const entry: Entry = { text: segment && more.length === 0 ? segment.text : word, marked: true };
@@ -70,15 +71,15 @@ function readTable(lines: CutLine[], roles: Role[]): Row[] {
       const held = (wanted: Role): boolean => records.at(-1)?.some((other) => other.role === wanted) ?? false;
       // A second word column starts a second table beside the first.
       if (role === 'word' && held('word')) records.push([]);
-      if (role !== 'other' && !held(role) && (role !== 'number' || !hasLetters(text)))
-        records.at(-1)?.push({ role, text });
+      const used = role === 'number' ? !hasLetters(text) : role !== 'other' && !held(role);
+      if (used) records.at(-1)?.push({ role, text });
       else if (hasLetters(text)) {
         const column = Math.min(at, roles.length);
         if (!unused.has(column)) unused.set(column, []);
         unused.get(column)?.push(text);
       }
     });
-    return { ...line, items: records.flatMap(readRecord) };
+    return { ...line, items: records.flatMap((record) => readRecord(record, line === lines.at(-1))) };
   });
   for (const cells of unused.values())
     rows.at(-1)?.items.push({ text: cells.join(', '), reason: REASONS.column });
@@ -95,7 +96,8 @@ function isUnnamedHeader({ cells }: CutLine, roles: Role[]): boolean {
     tokens(cell).length <= 2 &&
     !/[.!?\d]/.test(cell) &&
     !usesWord(cell, word);
-  return over.length > 0 && over.every(isHeading);
+  const inOneStyle = over.every((cell) => startsSmall(cell) === startsSmall(word) && !cell.includes('/'));
+  return over.length > 0 && over.every(isHeading) && inOneStyle;
 }
 
 function headerRow(line: CutLine): Row {
@@ -128,6 +130,10 @@ function withSentencesWhole({ cells, delimiter }: CutLine): string[] {
 }
 
 function readUnheaded(lines: CutLine[]): (Row | Line)[] {
+  // Rows with one cell above the first full one may be titles, which the layout decides.
+  const start = lines.findIndex(({ cells }) => cells.filter(isWordPart).length > 1);
+  if (start < 0) return lines;
+  if (start > 0) return [...lines.slice(0, start), ...readUnheaded(lines.slice(start))];
   const [first, ...rest] = lines;
   if (!first) return [];
   const below = rest.length > 0 ? rolesFromCells(rest.map(withSentencesWhole)) : undefined;
@@ -136,36 +142,41 @@ function readUnheaded(lines: CutLine[]): (Row | Line)[] {
   return roles && isBelievable(lines, roles) ? readTable(lines, roles) : lines;
 }
 
-type Header = { delimiter?: string; roles: Role[] };
+/** A line with the headings that it stands under, which may be its own. */
+type Placed = { line: CutLine; header?: Header };
+type Header = { line: CutLine; delimiter: string; roles: Role[] };
+
+function headerAt(line: CutLine, next: CutLine | undefined): Header | undefined {
+  const { cells, delimiter } = line;
+  if (!next || !delimiter || delimiter === BEFORE_GRADE) return undefined;
+  const roles = rolesFromHeader(cells, next.cells, delimiter);
+  return roles && { line, delimiter, roles };
+}
+
+function underHeaders(lines: CutLine[]): Placed[] {
+  let header: Header | undefined;
+  return lines.map((line, at): Placed => {
+    header = headerAt(line, lines[at + 1]) ?? header;
+    if (!header) return { line };
+    const { delimiter } = header;
+    if (line.delimiter === delimiter) return { line, header };
+    // Under headings, a sentence's own punctuation does not change the delimiter.
+    if (delimiter !== SPACES && line.text.includes(delimiter)) {
+      return { line: { ...line, delimiter, cells: splitCells(line.text, delimiter) }, header };
+    }
+    if (line.afterBlank) header = undefined;
+    return { line };
+  });
+}
 
 /** Reads the lines that are rows of a table, and leaves the others as they are. */
 export function readTables(lines: Line[]): (Row | Line)[] {
-  let header: Header | undefined;
-  const cutLines = lines.filter((line) => !isRule(line)).map(cut);
-  // Under headings, a sentence's own punctuation does not change the delimiter.
-  const placed = cutLines.map((line, at) => {
-    const next = cutLines[at + 1];
-    const roles =
-      line.delimiter &&
-      line.delimiter !== BEFORE_GRADE &&
-      next &&
-      rolesFromHeader(line.cells, next.cells, line.delimiter);
-    if (roles) header = { delimiter: line.delimiter, roles };
-    const inTable =
-      header?.delimiter !== undefined &&
-      (line.delimiter === header.delimiter ||
-        (header.delimiter !== SPACES && line.text.includes(header.delimiter)));
-    if (!inTable && line.afterBlank) header = undefined;
-    if (!inTable || !header?.delimiter) return { line, isHeader: false };
-    const cells = header.delimiter === line.delimiter ? line.cells : splitCells(line.text, header.delimiter);
-    return { line: { ...line, cells, delimiter: header.delimiter }, header, isHeader: Boolean(roles) };
-  });
-  const sameTable = (a: (typeof placed)[0], b: (typeof placed)[0]): boolean =>
-    a.header === b.header && a.line.delimiter === b.line.delimiter;
-  return runsOf(placed, sameTable).flatMap((run) => {
-    const [first] = run;
-    const body = run.filter(({ isHeader }) => !isHeader).map(({ line }) => line);
-    if (!first?.header) return first?.line.delimiter ? readUnheaded(body) : body;
-    return [...(first.isHeader ? [headerRow(first.line)] : []), ...readTable(body, first.header.roles)];
+  const placed = underHeaders(lines.map(cut));
+  const runs = runsOf(placed, (a, b) => a.header === b.header && a.line.delimiter === b.line.delimiter);
+  return runs.flatMap((run) => {
+    const [header, body] = [run[0]?.header, run.map(({ line }) => line)];
+    if (!header) return readUnheaded(body);
+    if (body[0] !== header.line) return readTable(body, header.roles);
+    return [headerRow(header.line), ...readTable(body.slice(1), header.roles)];
   });
 }
