@@ -37,10 +37,12 @@ export function AppNavigator(): ReactElement {
         )}
       >
         {entries
-          .filter(([name]) => (name === 'Welcome') === atWelcome)
+          .filter(([name]) => name === 'SignIn' || (name === 'Welcome') === atWelcome)
           .map(([name, { component, title, section }]) => (
             <Stack.Screen
               key={name}
+              // SignIn is on both sides of Welcome, and closes when the side changes.
+              navigationKey={String(atWelcome)}
               name={name}
               component={component}
               options={{ title, animation: section === name ? 'none' : 'default' }}

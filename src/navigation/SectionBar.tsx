@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colours, space } from '../lib/theme';
+import { RailSignOut } from './RailSignOut';
 import type { Section } from './screenTable';
 import { SectionItem } from './SectionItem';
 
@@ -38,13 +39,14 @@ export function SectionBar({ active, upright }: Props): ReactElement {
           style={!upright && styles.share}
         />
       ))}
+      {upright && <RailSignOut />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   surface: { borderColor: colours.border, backgroundColor: colours.card },
-  rail: { width: 80, gap: space.m, paddingVertical: space.xl, borderRightWidth: 1 },
+  rail: { zIndex: 1, width: 80, gap: space.m, paddingVertical: space.xl, borderRightWidth: 1 },
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   share: { flex: 1 },
 });

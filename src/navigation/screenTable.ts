@@ -4,6 +4,7 @@ import { ListsScreen } from '../screens/lists/ListsScreen';
 import { ProfilePickerScreen } from '../screens/profiles/ProfilePickerScreen';
 import { StudentsScreen } from '../screens/profiles/StudentsScreen';
 import type { Routes, ScreenProps } from '../screens/routes';
+import { SignInScreen } from '../screens/welcome/SignInScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 
 export type Section = 'Lists' | 'Students' | 'Results' | 'Settings';
@@ -55,4 +56,17 @@ export const screenTable: { [Name in keyof Routes]?: ScreenEntry<Name> } = {
   },
 
   // Sharing
+  SignIn: { component: SignInScreen, path: 'sign-in', title: 'Sign in' },
+  Share: {
+    component: later(async () => (await import('../screens/sharing/ShareScreen')).ShareScreen),
+    path: 'lists/:listId/share',
+    title: 'Share',
+    section: 'Lists',
+  },
+  Import: {
+    component: later(async () => (await import('../screens/sharing/ImportScreen')).ImportScreen),
+    path: 'import',
+    title: 'Import',
+    section: 'Lists',
+  },
 };

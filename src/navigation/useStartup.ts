@@ -7,6 +7,7 @@ import { openExpoDriver } from '../data/expoDriver';
 import { loadFonts } from '../lib/fonts';
 import { claimStorage } from '../lib/storageLock';
 import { openStore, type AppStore } from '../store/store';
+import { startBackgroundWork } from '../sync/background';
 
 export type Startup =
   | { phase: 'opening' }
@@ -20,6 +21,7 @@ async function start(onOtherTab: () => void): Promise<AppStore> {
   await claimStorage(onOtherTab);
   const db = await openDatabase(await openExpoDriver(), { now: () => Date.now(), newId: randomUUID });
   const store = await openStore(db);
+  startBackgroundWork(store, db);
   await fonts;
   return store;
 }

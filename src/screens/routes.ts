@@ -7,6 +7,7 @@ type OfStudent = OfList & { profileId: string };
 
 export type Routes = {
   Welcome: undefined;
+  SignIn: { account?: 'new' } | undefined;
   Lists: undefined;
   NewList: undefined;
   ListDetails: OfList;

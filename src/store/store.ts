@@ -7,6 +7,7 @@ import { readCache } from './readCache';
 import { refreshReads } from './refreshReads';
 import { sessionSlice } from './session';
 import { settingsSlice } from './settings';
+import { syncReportSlice } from './syncReport';
 
 // Without `timeout: 0`, a slow read would be given up and the stored values overwritten with defaults.
 const kept = { storage: AsyncStorage, version: 1, timeout: 0 };
@@ -14,11 +15,13 @@ const kept = { storage: AsyncStorage, version: 1, timeout: 0 };
 const reducer = {
   settings: persistReducer({ ...kept, key: 'settings' }, settingsSlice.reducer),
   session: persistReducer({ ...kept, key: 'session' }, sessionSlice.reducer),
+  syncReport: syncReportSlice.reducer,
   reads: readCache.reducer,
 };
 
 export type AppState = { [Key in keyof typeof reducer]: ReturnType<(typeof reducer)[Key]> };
 export type AppDispatch = ThunkDispatch<AppState, Database, UnknownAction>;
+export type AppThunk<Result> = (dispatch: AppDispatch, getState: () => AppState, db: Database) => Result;
 export type AppStore = EnhancedStore<AppState> & { dispatch: AppDispatch };
 
 /** Resolves once the stored settings are loaded. */

@@ -1,0 +1,28 @@
+import NetInfo from '@react-native-community/netinfo';
+
+import { onForeground } from './foreground';
+
+const listeners = new Set<() => void>();
+let online = true;
+
+// This must come before any listener, or NetInfo polls a Google address on iOS.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+NetInfo.addEventListener(({ isConnected }) => {
+  // An unknown state counts as online: a call that fails costs less than one never made.
+  const now = isConnected !== false;
+  if (now === online) return;
+  online = now;
+  listeners.forEach((listener) => listener());
+});
+// iOS reports no change that happens while the app is in the background.
+onForeground(() => void NetInfo.refresh());
+
+export function isOnline(): boolean {
+  return online;
+}
+
+/** Calls the listener when the connection is lost or comes back. Returns a function that stops it. */
+export function onConnectionChange(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}

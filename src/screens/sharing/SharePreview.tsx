@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
+import { useAction } from '../../components/useAction';
+import { colours, radius, space } from '../../lib/theme';
+import { languageName } from '../../spelling/languages';
+import type { Snapshot } from '../../spelling/sharing';
+import { counted } from '../../spelling/wording';
+
+type Props = { snapshot: Snapshot; onImport(): Promise<void>; onCancel(): void };
+
+const WORDS_SHOWN = 20;
+
+function summary({ list, words }: Snapshot): string {
+  const pictures = words.filter((word) => word.imageKey !== null).length;
+  const recordings = words.filter((word) => word.audioKey !== null).length;
+  return [
+    languageName(list.languageTag),
+    list.weekLabel,
+    counted(words.length, 'word'),
+    pictures > 0 && counted(pictures, 'picture'),
+    recordings > 0 && counted(recordings, 'recording'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function SharePreview({ snapshot, onImport, onCancel }: Props): ReactElement {
+  const importing = useAction();
+  const { list, words } = snapshot;
+  return (
+    <Card title={list.title}>
+      <AppText variant="caption" tone="secondary">
+        {summary(snapshot)}
+      </AppText>
+      <Row wrap>
+        {words.slice(0, WORDS_SHOWN).map((word, index) => (
+          <AppText key={index} variant="word" languageTag={list.languageTag} style={styles.word}>
+            {word.text}
+          </AppText>
+        ))}
+        {words.length > WORDS_SHOWN && (
+          <AppText tone="secondary">{`and ${counted(words.length - WORDS_SHOWN, 'more word')}`}</AppText>
+        )}
+      </Row>
+      <Notice kind="error" message={importing.error} />
+      <Button label="Import list" busy={importing.busy} onPress={() => importing.run(onImport)} />
+      <Button variant="secondary" label="Use another code" disabled={importing.busy} onPress={onCancel} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  word: {
+    overflow: 'hidden',
+    maxWidth: '100%',
+    paddingHorizontal: space.m,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: colours.field,
+  },
+});
