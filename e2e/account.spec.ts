@@ -18,7 +18,11 @@ import { expect, test } from './support/test';
 
 const EMPTY = 'No lists yet – create your first';
 
-test('the sign-in form explains each refusal and keeps what was typed', async ({ app, page, otherDevice }) => {
+test('the sign-in form explains each refusal and keeps what was typed', async ({
+  app,
+  page,
+  otherDevice,
+}) => {
   const email = newEmail();
   await startSignedIn(await otherDevice(), email, 'new');
   await page.goto('/');
@@ -103,46 +107,54 @@ test('signing in merges offline work with the account', { tag: '@once' }, async 
   expect(await wordsOnServer(app.page)).toEqual(['harbour', 'island']);
 });
 
-test('a 401 goes to Welcome and keeps the data for the next sign-in', { tag: '@once' }, async ({ app, page }) => {
-  const email = newEmail();
-  await startSignedIn(app, email, 'new');
-  await Promise.all([pushOf(page, 'harbour'), app.createList({ title: 'Week 1', words: ['harbour'] })]);
-  await page.context().setOffline(true);
-  await app.typeWords(['island']);
-  await revokeToken(page);
-  await page.context().setOffline(false);
-  await expect(app.text(/^Your sign-in has ended/)).toBeVisible();
+test(
+  'a 401 goes to Welcome and keeps the data for the next sign-in',
+  { tag: '@once' },
+  async ({ app, page }) => {
+    const email = newEmail();
+    await startSignedIn(app, email, 'new');
+    await Promise.all([pushOf(page, 'harbour'), app.createList({ title: 'Week 1', words: ['harbour'] })]);
+    await page.context().setOffline(true);
+    await app.typeWords(['island']);
+    await revokeToken(page);
+    await page.context().setOffline(false);
+    await expect(app.text(/^Your sign-in has ended/)).toBeVisible();
 
-  const calls = recordCalls(page);
-  await app.button('Use offline').click();
-  await listCard(app, 'Week 1').click();
-  await expect(app.words).toHaveText(['harbour', 'island']);
-  await app.radio('Grade 3').click();
-  await app.typeWords(['yacht']);
-  await page.goto('/settings');
-  await app.button('Sign in').click();
-  await expect(app.field('Email')).toHaveValue(email);
-  expect(calls).toEqual([]);
+    const calls = recordCalls(page);
+    await app.button('Use offline').click();
+    await listCard(app, 'Week 1').click();
+    await expect(app.words).toHaveText(['harbour', 'island']);
+    await app.radio('Grade 3').click();
+    await app.typeWords(['yacht']);
+    await page.goto('/settings');
+    await app.button('Sign in').click();
+    await expect(app.field('Email')).toHaveValue(email);
+    expect(calls).toEqual([]);
 
-  await sendCredentials(app, email);
-  await expect(app.text(/^Synced at/)).toBeVisible();
-  expect(await wordsOnServer(page)).toEqual(['harbour', 'island', 'yacht']);
-});
+    await sendCredentials(app, email);
+    await expect(app.text(/^Synced at/)).toBeVisible();
+    expect(await wordsOnServer(page)).toEqual(['harbour', 'island', 'yacht']);
+  },
+);
 
-test("after a 401, another account does not get the first one's lists", { tag: '@once' }, async ({ app, page }) => {
-  await startSignedIn(app, newEmail(), 'new');
-  await app.createList({ title: 'Private', words: ['harbour'] });
-  await revokeToken(page);
-  await returnToForeground(page);
-  await app.button('Use offline').click();
-  await listCard(app, 'Private').click();
-  await app.button('Share').click();
-  await signInHere(app, newEmail(), 'new');
-  await expect(app.text(EMPTY)).toBeVisible();
-  await app.button('Settings').click();
-  await expect(app.text(/^Synced at/)).toBeVisible();
-  expect(await wordsOnServer(page)).toEqual([]);
-});
+test(
+  "after a 401, another account does not get the first one's lists",
+  { tag: '@once' },
+  async ({ app, page }) => {
+    await startSignedIn(app, newEmail(), 'new');
+    await app.createList({ title: 'Private', words: ['harbour'] });
+    await revokeToken(page);
+    await returnToForeground(page);
+    await app.button('Use offline').click();
+    await listCard(app, 'Private').click();
+    await app.button('Share').click();
+    await signInHere(app, newEmail(), 'new');
+    await expect(app.text(EMPTY)).toBeVisible();
+    await app.button('Settings').click();
+    await expect(app.text(/^Synced at/)).toBeVisible();
+    expect(await wordsOnServer(page)).toEqual([]);
+  },
+);
 
 test('signing out sends the last edit and revokes the token', { tag: '@once' }, async ({ app, page }) => {
   await startSignedIn(app, newEmail(), 'new');
@@ -160,32 +172,36 @@ test('signing out sends the last edit and revokes the token', { tag: '@once' }, 
   await expect(app.text(/^Your sign-in has ended/)).toBeHidden();
 });
 
-test('unsynced work outlives a sign-out, for its own account only', { tag: '@once' }, async ({ app, page }) => {
-  const email = newEmail();
-  await startSignedIn(app, email, 'new');
-  await app.button('Settings').click();
-  await expect(app.text(/^Synced at/)).toBeVisible();
-  await app.button('Lists').click();
-  await page.context().setOffline(true);
-  await app.createList({ title: 'Unsynced', words: ['harbour'] });
-  await app.button('Back').click();
-  await signOut(app);
-  await page.context().setOffline(false);
+test(
+  'unsynced work outlives a sign-out, for its own account only',
+  { tag: '@once' },
+  async ({ app, page }) => {
+    const email = newEmail();
+    await startSignedIn(app, email, 'new');
+    await app.button('Settings').click();
+    await expect(app.text(/^Synced at/)).toBeVisible();
+    await app.button('Lists').click();
+    await page.context().setOffline(true);
+    await app.createList({ title: 'Unsynced', words: ['harbour'] });
+    await app.button('Back').click();
+    await signOut(app);
+    await page.context().setOffline(false);
 
-  await app.button('Use offline').click();
-  await expect(app.text(EMPTY)).toBeVisible();
-  await app.button('Settings').click();
-  await signInHere(app, newEmail(), 'new');
-  await expect(app.text(/^Synced at/)).toBeVisible();
-  expect(await wordsOnServer(page)).toEqual([]);
-  await app.button('Lists').click();
-  await expect(app.text(EMPTY)).toBeVisible();
-  await signOut(app);
+    await app.button('Use offline').click();
+    await expect(app.text(EMPTY)).toBeVisible();
+    await app.button('Settings').click();
+    await signInHere(app, newEmail(), 'new');
+    await expect(app.text(/^Synced at/)).toBeVisible();
+    expect(await wordsOnServer(page)).toEqual([]);
+    await app.button('Lists').click();
+    await expect(app.text(EMPTY)).toBeVisible();
+    await signOut(app);
 
-  await Promise.all([pushOf(page, 'harbour'), signInHere(app, email)]);
-  await expect(listCard(app, 'Unsynced')).toBeVisible();
-  expect(await wordsOnServer(page)).toEqual(['harbour']);
-});
+    await Promise.all([pushOf(page, 'harbour'), signInHere(app, email)]);
+    await expect(listCard(app, 'Unsynced')).toBeVisible();
+    expect(await wordsOnServer(page)).toEqual(['harbour']);
+  },
+);
 
 test('the rail signs out, even while the server hangs', { tag: '@once' }, async ({ app, page }) => {
   await page.setViewportSize({ width: 1024, height: 768 });

@@ -34,25 +34,29 @@ test('acceptance 11: with no network, an uncached word asks for a connection', a
   await expect(definitions(app)).toContainText('sheltered port');
 });
 
-test('acceptance 11: without an account too, and once online it offers sign-in', { tag: '@once' }, async ({ app, page }) => {
-  const calls = recordCalls(page);
-  await app.startOffline();
-  await study(app, ['island', 'harbour']);
-  await app.button('Next').click();
-  await page.context().setOffline(true);
-  await app.button('Definition').click();
-  await expect(app.text(CONNECT)).toBeVisible();
+test(
+  'acceptance 11: without an account too, and once online it offers sign-in',
+  { tag: '@once' },
+  async ({ app, page }) => {
+    const calls = recordCalls(page);
+    await app.startOffline();
+    await study(app, ['island', 'harbour']);
+    await app.button('Next').click();
+    await page.context().setOffline(true);
+    await app.button('Definition').click();
+    await expect(app.text(CONNECT)).toBeVisible();
 
-  await page.context().setOffline(false);
-  await app.button('Definition').click();
-  await expect(app.text('Sign in to load definitions')).toBeVisible();
-  await expectAccessible(page);
-  expect(calls).toEqual([]);
+    await page.context().setOffline(false);
+    await app.button('Definition').click();
+    await expect(app.text('Sign in to load definitions')).toBeVisible();
+    await expectAccessible(page);
+    expect(calls).toEqual([]);
 
-  await signInHere(app, newEmail(), 'new');
-  await app.button('Definition').click();
-  await expect(definitions(app)).toContainText('sheltered port');
-});
+    await signInHere(app, newEmail(), 'new');
+    await app.button('Definition').click();
+    await expect(definitions(app)).toContainText('sheltered port');
+  },
+);
 
 test('other languages have no definitions', { tag: '@once' }, async ({ app }) => {
   await app.startOffline();
@@ -61,19 +65,23 @@ test('other languages have no definitions', { tag: '@once' }, async ({ app }) =>
   await expect(app.text('Definitions unavailable for this language')).toBeVisible();
 });
 
-test('a server fault can be retried, and an unknown word says so', { tag: '@once' }, async ({ app, page }) => {
-  await startSignedIn(app, newEmail(), 'new');
-  await study(app, ['May', 'zzxq']);
-  await page.route('**/definitions?*', (route) => route.fulfill({ status: 500 }), { times: 1 });
-  await app.button('Definition').click();
-  await expect(app.text("Couldn't load definitions. Try again.")).toBeVisible();
-  await app.button('Try again').click();
-  await expect(definitions(app).getByRole('listitem').first()).toContainText('month');
+test(
+  'a server fault can be retried, and an unknown word says so',
+  { tag: '@once' },
+  async ({ app, page }) => {
+    await startSignedIn(app, newEmail(), 'new');
+    await study(app, ['May', 'zzxq']);
+    await page.route('**/definitions?*', (route) => route.fulfill({ status: 500 }), { times: 1 });
+    await app.button('Definition').click();
+    await expect(app.text("Couldn't load definitions. Try again.")).toBeVisible();
+    await app.button('Try again').click();
+    await expect(definitions(app).getByRole('listitem').first()).toContainText('month');
 
-  await app.button('Next').click();
-  await app.button('Definition').click();
-  await expect(app.text("The dictionary doesn't have “zzxq”")).toBeVisible();
-});
+    await app.button('Next').click();
+    await app.button('Definition').click();
+    await expect(app.text("The dictionary doesn't have “zzxq”")).toBeVisible();
+  },
+);
 
 test('a late answer never shows under the next word', { tag: '@once' }, async ({ app, page }) => {
   await startSignedIn(app, newEmail(), 'new');
@@ -86,7 +94,10 @@ test('a late answer never shows under the next word', { tag: '@once' }, async ({
   await app.button('Definition').click();
   await expect(definitions(app)).toContainText('water');
 
-  await Promise.all([page.waitForEvent('requestfinished', (request) => request.url().includes('word=harbour')), held[0]!.continue()]);
+  await Promise.all([
+    page.waitForEvent('requestfinished', (request) => request.url().includes('word=harbour')),
+    held[0]!.continue(),
+  ]);
   await expectAccessible(page);
   await expect(definitions(app)).not.toContainText('sheltered port');
 });

@@ -1,12 +1,27 @@
 import type { Browser } from '@playwright/test';
-import { toBuffer as drawQr } from 'qrcode';
 import sharp from 'sharp';
 
-import { listCard, newEmail, pushOf, recordCalls, rowsOnServer, signInHere, startSignedIn } from './support/account';
+import {
+  listCard,
+  newEmail,
+  pushOf,
+  recordCalls,
+  rowsOnServer,
+  signInHere,
+  startSignedIn,
+} from './support/account';
 import { App } from './support/app';
 import { expectAccessible } from './support/axe';
 import { launchOptions } from './support/chromium';
-import { cameraShowing, FAKE_DEVICES, fileOnServer, shareCodes, shareOpenList, typeCode } from './support/sharing';
+import {
+  cameraShowing,
+  drawQr,
+  FAKE_DEVICES,
+  fileOnServer,
+  shareCodes,
+  shareOpenList,
+  typeCode,
+} from './support/sharing';
 import { expect, test as base } from './support/test';
 
 const GONE = 'This share is no longer available';
@@ -29,7 +44,9 @@ const film = () => `${test.info().outputPath('camera')}.mjpeg` as const;
 const content = ({ id, listId, updatedAt, position, ...rest }: any) => rest;
 const inOrder = (words: any[]) => words.sort((a, b) => a.position - b.position).map(content);
 
-test('acceptance 9: a scanned share imports an identical copy, with its image and audio', async ({ deviceWith }) => {
+test('acceptance 9: a scanned share imports an identical copy, with its image and audio', async ({
+  deviceWith,
+}) => {
   const author = await deviceWith(FAKE_DEVICES);
   await startSignedIn(author, newEmail(), 'new');
   await author.createList({ title: 'By the sea', words: ['harbour', 'island'] });
@@ -37,8 +54,13 @@ test('acceptance 9: a scanned share imports an identical copy, with its image an
   await author.field('Phrase').fill('Boats rest in the harbour.');
   await author.field('Synonyms').fill('port, haven');
   await author.field('Notes').fill('British spelling');
-  const buffer = await sharp({ create: { width: 120, height: 80, channels: 3, background: 'teal' } }).png().toBuffer();
-  const [chooser] = await Promise.all([author.page.waitForEvent('filechooser'), author.button('Choose image').click()]);
+  const buffer = await sharp({ create: { width: 120, height: 80, channels: 3, background: 'teal' } })
+    .png()
+    .toBuffer();
+  const [chooser] = await Promise.all([
+    author.page.waitForEvent('filechooser'),
+    author.button('Choose image').click(),
+  ]);
   await chooser.setFiles({ name: 'harbour.png', mimeType: 'image/png', buffer });
   await expect(author.button('Remove image')).toBeVisible();
   await author.button('Record').click();
@@ -73,14 +95,22 @@ test('acceptance 9: a scanned share imports an identical copy, with its image an
   // The files are on the recipient's device too: they show and play with the server's copies out of reach.
   await recipient.page.route('**/media/**', (route) => route.abort());
   await recipient.button('Edit harbour').click();
-  await expect(recipient.page.locator('img[src^="blob:"], img[src^="data:image/jpeg"]').filter({ visible: true }).first()).toHaveJSProperty('naturalWidth', 120);
+  await expect(
+    recipient.page
+      .locator('img[src^="blob:"], img[src^="data:image/jpeg"]')
+      .filter({ visible: true })
+      .first(),
+  ).toHaveJSProperty('naturalWidth', 120);
   await recipient.button('Play recording').click();
   await expect(recipient.button('Stop playing')).toBeVisible();
   await expect(recipient.button('Play recording')).toBeVisible();
   await expect(recipient.page.getByRole('alert')).toHaveCount(0);
 });
 
-test('acceptance 10: a revoked code is no longer available, and earlier copies stay', async ({ app, otherDevice }) => {
+test('acceptance 10: a revoked code is no longer available, and earlier copies stay', async ({
+  app,
+  otherDevice,
+}) => {
   await startSignedIn(app, newEmail(), 'new');
   await app.createList({ title: 'Week 1', words: ['harbour'] });
   const code = await shareOpenList(app);
@@ -113,50 +143,62 @@ test('acceptance 10: a revoked code is no longer available, and earlier copies s
   await expect(listCard(recipient, 'Week 1')).toHaveCount(1);
 });
 
-test('Share asks for sign-in, comes back, and survives server faults', { tag: '@once' }, async ({ app, page }) => {
-  await app.startOffline();
-  await app.createList({ words: ['harbour'] });
-  await app.button('Share').click();
-  await expect(app.text('Sign-in is needed to share a list')).toBeVisible();
-  await expectAccessible(page);
+test(
+  'Share asks for sign-in, comes back, and survives server faults',
+  { tag: '@once' },
+  async ({ app, page }) => {
+    await app.startOffline();
+    await app.createList({ words: ['harbour'] });
+    await app.button('Share').click();
+    await expect(app.text('Sign-in is needed to share a list')).toBeVisible();
+    await expectAccessible(page);
 
-  const failOnce = (url: string) => page.route(url, (route) => route.fulfill({ status: 500 }), { times: 1 });
-  const fault = app.text('The server had a problem. Try again in a moment.');
-  await failOnce('**/shares?*');
-  await signInHere(app, newEmail(), 'new');
-  await expect(fault).toBeVisible();
-  await app.button('Try again').click();
+    const failOnce = (url: string) =>
+      page.route(url, (route) => route.fulfill({ status: 500 }), { times: 1 });
+    const fault = app.text('The server had a problem. Try again in a moment.');
+    await failOnce('**/shares?*');
+    await signInHere(app, newEmail(), 'new');
+    await expect(fault).toBeVisible();
+    await app.button('Try again').click();
 
-  await failOnce('**/shares');
-  await app.button('Create share code').click();
-  await expect(fault).toBeVisible();
-  await app.button('Create share code').click();
-  await app.button('Create a new code').click();
-  await expect(shareCodes(app)).toHaveCount(2);
+    await failOnce('**/shares');
+    await app.button('Create share code').click();
+    await expect(fault).toBeVisible();
+    await app.button('Create share code').click();
+    await app.button('Create a new code').click();
+    await expect(shareCodes(app)).toHaveCount(2);
 
-  const [newer, older] = await shareCodes(app).allInnerTexts();
-  await failOnce('**/revoke');
-  await app.button(`Revoke ${older}`).click();
-  await app.button('Revoke code').click();
-  await expect(fault).toBeVisible();
-  await app.button('Revoke code').click();
-  await expect(shareCodes(app)).toHaveText([newer!]);
-});
+    const [newer, older] = await shareCodes(app).allInnerTexts();
+    await failOnce('**/revoke');
+    await app.button(`Revoke ${older}`).click();
+    await app.button('Revoke code').click();
+    await expect(fault).toBeVisible();
+    await app.button('Revoke code').click();
+    await expect(shareCodes(app)).toHaveText([newer!]);
+  },
+);
 
-test('Import asks for sign-in, and takes typing when the camera is blocked', { tag: '@once' }, async ({ deviceWith }) => {
-  const app = await deviceWith(['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream=deny']);
-  await app.startOffline();
-  await app.button('Import').click();
-  await expect(app.text('Sign-in is needed to import a list')).toBeVisible();
-  await signInHere(app, newEmail(), 'new');
+test(
+  'Import asks for sign-in, and takes typing when the camera is blocked',
+  { tag: '@once' },
+  async ({ deviceWith }) => {
+    const app = await deviceWith([
+      '--use-fake-device-for-media-stream',
+      '--use-fake-ui-for-media-stream=deny',
+    ]);
+    await app.startOffline();
+    await app.button('Import').click();
+    await expect(app.text('Sign-in is needed to import a list')).toBeVisible();
+    await signInHere(app, newEmail(), 'new');
 
-  await app.button('Scan QR code').click();
-  await expect(app.text(/^The camera is blocked\. Allow it/)).toBeVisible();
-  await typeCode(app, 'ABC');
-  await expect(app.text('A share code has 8 letters and numbers')).toBeVisible();
-  await typeCode(app, 'ABCD2345');
-  await expect(app.text(GONE)).toBeVisible();
-});
+    await app.button('Scan QR code').click();
+    await expect(app.text(/^The camera is blocked\. Allow it/)).toBeVisible();
+    await typeCode(app, 'ABC');
+    await expect(app.text('A share code has 8 letters and numbers')).toBeVisible();
+    await typeCode(app, 'ABCD2345');
+    await expect(app.text(GONE)).toBeVisible();
+  },
+);
 
 test('a QR code of another kind is turned away without a call', { tag: '@once' }, async ({ deviceWith }) => {
   const app = await deviceWith(await cameraShowing(await drawQr('Lunch menu for Tuesday'), film()));

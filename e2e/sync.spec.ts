@@ -10,7 +10,11 @@ import {
 } from './support/account';
 import { expect, test } from './support/test';
 
-test('acceptance 12: an edit reaches the other device within a minute', async ({ app, page, otherDevice }) => {
+test('acceptance 12: an edit reaches the other device within a minute', async ({
+  app,
+  page,
+  otherDevice,
+}) => {
   const email = newEmail();
   await startSignedIn(app, email, 'new');
   await Promise.all([pushOf(page, 'harbor'), app.createList({ title: 'Week 1', words: ['harbor'] })]);
@@ -80,25 +84,29 @@ test('with sync off nothing is sent until it is turned on again', { tag: '@once'
   expect(await wordsOnServer(page)).toEqual(['harbour']);
 });
 
-test('Settings reports a server fault and a refused row, and sync recovers', { tag: '@once' }, async ({ app, page }) => {
-  await page.clock.install();
-  await startSignedIn(app, newEmail(), 'new');
-  await page.route('**/sync/push', (route) => route.fulfill({ status: 503, body: 'Down' }));
-  await app.createList({ words: ['harbour', 'island'] });
-  await app.button('Back').click();
-  await app.button('Settings').click();
-  await expect(app.text('Not synced. The server had a problem. Try again in a moment.')).toBeVisible();
+test(
+  'Settings reports a server fault and a refused row, and sync recovers',
+  { tag: '@once' },
+  async ({ app, page }) => {
+    await page.clock.install();
+    await startSignedIn(app, newEmail(), 'new');
+    await page.route('**/sync/push', (route) => route.fulfill({ status: 503, body: 'Down' }));
+    await app.createList({ words: ['harbour', 'island'] });
+    await app.button('Back').click();
+    await app.button('Settings').click();
+    await expect(app.text('Not synced. The server had a problem. Try again in a moment.')).toBeVisible();
 
-  // One word is spoilt on its way, so that the real server refuses it.
-  await page.route('**/sync/push', (route) =>
-    route.continue({ postData: route.request().postData()!.replace('"island"', '""') }),
-  );
-  await page.clock.fastForward('01:00');
-  await expect(app.text(/^1 change is on this device only\. “island”: /)).toBeVisible();
-  expect(await wordsOnServer(page)).toEqual(['harbour']);
+    // One word is spoilt on its way, so that the real server refuses it.
+    await page.route('**/sync/push', (route) =>
+      route.continue({ postData: route.request().postData()!.replace('"island"', '""') }),
+    );
+    await page.clock.fastForward('01:00');
+    await expect(app.text(/^1 change is on this device only\. “island”: /)).toBeVisible();
+    expect(await wordsOnServer(page)).toEqual(['harbour']);
 
-  await page.unrouteAll();
-  await page.clock.fastForward('01:00');
-  await expect(app.text(/^Synced at/)).toBeVisible();
-  expect(await wordsOnServer(page)).toEqual(['harbour', 'island']);
-});
+    await page.unrouteAll();
+    await page.clock.fastForward('01:00');
+    await expect(app.text(/^Synced at/)).toBeVisible();
+    expect(await wordsOnServer(page)).toEqual(['harbour', 'island']);
+  },
+);

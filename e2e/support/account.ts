@@ -76,7 +76,9 @@ export async function wordsOnServer(page: Page): Promise<string[]> {
 
 /** Ends the page's sign-in behind its back. */
 export async function revokeToken(page: Page) {
-  await expect(await page.request.post('/auth/logout', { ...bearer(await tokenOf(page)), data: {} })).toBeOK();
+  await expect(
+    await page.request.post('/auth/logout', { ...bearer(await tokenOf(page)), data: {} }),
+  ).toBeOK();
 }
 
 export function returnToForeground(page: Page) {

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import sharp from 'sharp';
+import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
 
 import { bearer, tokenOf } from './account';
 import type { App } from './app';
@@ -21,6 +22,12 @@ export async function shareOpenList(app: App): Promise<string> {
 export async function typeCode(app: App, code: string) {
   await app.field('Share code').fill(code);
   await app.field('Share code').press('Enter');
+}
+
+export async function drawQr(text: string): Promise<Buffer> {
+  const wasm = readFileSync(require.resolve('zxing-wasm/writer/zxing_writer.wasm'));
+  prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(wasm).buffer } });
+  return Buffer.from((await writeBarcode(text, { format: 'QRCode', scale: 10 })).svg);
 }
 
 /** Makes a picture into a film, and resolves to the arguments that show it to Chromium's camera. */

@@ -5,6 +5,7 @@ import { HeaderCard } from '../../components/HeaderCard';
 import { FORM_WIDTH, Page } from '../../components/Page';
 import { deviceLanguageTag } from '../../lib/locale';
 import { useLists } from '../../store/reads';
+import { AccountCard } from '../account/AccountCard';
 import { SpeechCard } from './SpeechCard';
 import { VoiceRow } from './VoiceRow';
 
@@ -26,6 +27,7 @@ export function SettingsScreen(): ReactElement {
           />
         ))}
       </Card>
+      <AccountCard />
     </Page>
   );
 }

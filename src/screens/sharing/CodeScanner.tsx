@@ -1,10 +1,11 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, Linking, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { PermissionNotice } from '../../components/PermissionNotice';
 import { useAction } from '../../components/useAction';
 import type * as qrCamera from '../../lib/qrCamera';
 import { colours, radius } from '../../lib/theme';
@@ -13,10 +14,6 @@ import { typedShareCode } from '../../spelling/sharing';
 type Props = { onCode(code: string): void };
 
 const PROBLEMS = {
-  denied:
-    Platform.OS === 'web'
-      ? "The camera is blocked. Allow it in this site's settings, beside the address bar, or type the code."
-      : 'The camera is turned off for Spelling Quiz. Allow it in Settings, or type the code.',
   failed: "The camera couldn't start. Try again, or type the code.",
   foreign: "That QR code isn't a share code.",
 };
@@ -25,7 +22,7 @@ const PROBLEMS = {
 export function CodeScanner({ onCode }: Props): ReactElement {
   const opening = useAction(PROBLEMS.failed);
   const [camera, setCamera] = useState<typeof qrCamera | null>(null);
-  const [problem, setProblem] = useState<keyof typeof PROBLEMS | null>(null);
+  const [problem, setProblem] = useState<'denied' | keyof typeof PROBLEMS | null>(null);
 
   async function open(): Promise<void> {
     setProblem(null);
@@ -68,11 +65,11 @@ export function CodeScanner({ onCode }: Props): ReactElement {
         busy={opening.busy}
         onPress={() => opening.run(open)}
       />
-      <Notice kind="warning" message={problem ? PROBLEMS[problem] : opening.error}>
-        {problem === 'denied' && Platform.OS !== 'web' && (
-          <Button variant="link" label="Open Settings" onPress={() => Linking.openSettings()} />
-        )}
-      </Notice>
+      {problem === 'denied' ? (
+        <PermissionNotice device="camera" />
+      ) : (
+        <Notice kind="warning" message={problem ? PROBLEMS[problem] : opening.error} />
+      )}
     </>
   );
 }

@@ -9,6 +9,7 @@ import { WorkingScreen } from '../../components/WorkingScreen';
 import { useIsWide } from '../../lib/layout';
 import { space } from '../../lib/theme';
 import type { SpellingList, Word } from '../../spelling/model';
+import { DefinitionPanel } from '../definitions/DefinitionPanel';
 import { NoVoiceBanner } from '../speech/NoVoiceBanner';
 import { useNarrator } from '../speech/useNarrator';
 import { Whiteboard } from './Whiteboard';
@@ -75,6 +76,7 @@ export function StudyCards({ list: { title, languageTag }, words, onLeave }: Pro
         )}
       </View>
       <WordImage imageKey={word.imageKey} height={wide ? 160 : 110} />
+      <DefinitionPanel word={word.text} languageTag={languageTag} />
       <Whiteboard wordId={word.id} />
     </WorkingScreen>
   );
