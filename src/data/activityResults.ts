@@ -1,0 +1,17 @@
+import { RuleError } from '../spelling/fields';
+import type { ActivityResult } from '../spelling/model';
+import type { Scope } from './database';
+import { findRow, newRow, saveRows } from './rows';
+import { LIST_GONE } from './words';
+
+export type FinishedGame = Omit<ActivityResult, 'id' | 'updatedAt' | 'deletedAt'>;
+
+export function saveActivityResult(scope: Scope, game: FinishedGame): Promise<void> {
+  return scope.db.write(async (tx) => {
+    if (!(await findRow(scope, tx, 'lists', game.listId))) throw new RuleError(LIST_GONE);
+    if (!(await findRow(scope, tx, 'profiles', game.profileId))) {
+      throw new RuleError('This profile has been deleted');
+    }
+    await saveRows(scope, tx, 'activityResults', [{ ...game, ...newRow(scope) }]);
+  });
+}

@@ -1,0 +1,46 @@
+import type { Word } from '../model';
+import type { Random } from '../random';
+
+export type PuzzleWord = Pick<Word, 'text' | 'phrase' | 'audioKey'>;
+
+/** What a generator may draw on besides the words of its round. */
+export type Setting = {
+  languageTag: string;
+  random: Random;
+  /** Every word of the list, folded. */
+  spellings: ReadonlySet<string>;
+  /** Letters of the list's script, for fillers and decoys. */
+  alphabet: readonly string[];
+};
+
+/** A puzzle that is answered by choosing tiles in order. */
+type Tiles = {
+  tiles: string[];
+  /** One right answer. There may be others. */
+  solution: string[];
+  /** Gives one outcome for each word that the puzzle asks. */
+  mark(chosen: readonly string[]): boolean[];
+};
+
+/** `pattern` is the word's letters, with null for each gap. */
+export type LetterPuzzle = Tiles & { type: 'letters'; word: PuzzleWord; pattern: (string | null)[] };
+export type OrderPuzzle = Tiles & { type: 'order' };
+export type SentencePuzzle = Tiles & { type: 'sentence'; phrase: string; clue: string };
+export type TilePuzzle = LetterPuzzle | OrderPuzzle | SentencePuzzle;
+
+/** `cells` and `path` count along the rows from the corner where reading starts. */
+export type HiddenWord = { text: string; letters: string[]; path: number[] };
+export type SearchPuzzle = { type: 'search'; size: number; cells: string[]; words: HiddenWord[] };
+
+/** What one screen asks. */
+export type Puzzle = TilePuzzle | SearchPuzzle;
+
+export type Rules = {
+  fewestWords: number;
+  /** Completes "Needs at least 3 words…" when too many are left out. */
+  wordsNeeded: string;
+  roundSize: number;
+  /** Why this word cannot be played, if it cannot. */
+  obstacle(word: PuzzleWord, languageTag: string): string | null;
+  makeRound(words: readonly PuzzleWord[], setting: Setting): Puzzle[];
+};
