@@ -4,10 +4,14 @@ import { View } from 'react-native';
 
 import { ConfirmInPlace } from './ConfirmInPlace';
 
-type Props = { unsaved: boolean; question?: string };
+type Props = { unsaved: boolean; question?: string; stayLabel?: string };
 
 /** Asks before the screen closes on unsaved text. Place it where it cannot be scrolled out of sight. */
-export function LeaveGuard({ unsaved, question = 'Leave without saving?' }: Props): ReactElement | null {
+export function LeaveGuard({
+  unsaved,
+  question = 'Leave without saving?',
+  stayLabel = 'Keep editing',
+}: Props): ReactElement | null {
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
   usePreventRemove(unsaved, ({ data }) => setHeld(data.action));
@@ -18,7 +22,7 @@ export function LeaveGuard({ unsaved, question = 'Leave without saving?' }: Prop
         <ConfirmInPlace
           question={question}
           confirmLabel="Discard"
-          cancelLabel="Keep editing"
+          cancelLabel={stayLabel}
           onConfirm={() => navigation.dispatch(held)}
           onCancel={() => setHeld(null)}
         />

@@ -23,6 +23,8 @@ type Props = {
   /** The action card: beside the content when wide, above it when narrow. */
   actions: ReactNode;
   children: ReactNode;
+  /** Stays in view below the cards. */
+  footer?: ReactNode;
   scrolls?: boolean;
 };
 
@@ -38,12 +40,14 @@ export function WorkingScreen({
   notices,
   actions,
   children,
+  footer,
   scrolls,
 }: Props): ReactElement {
   const wide = useIsWide();
   return (
     <Page
       scrolls={scrolls}
+      footer={footer}
       header={
         <>
           <BackHeader title={title} subtitle={subtitle} onBack={onBack}>
