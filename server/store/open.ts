@@ -20,8 +20,6 @@ async function open(dialect: Dialect, engine: Engine): Promise<Store> {
 export function openSqlite(file: string): Promise<Store> {
   const database = new Sqlite(file);
   database.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON');
-  // A large sync rewrites the same index pages push after push. Rarer checkpoints copy each of them once.
-  database.pragma('wal_autocheckpoint = 10000');
   return open(new SqliteDialect({ database }), 'sqlite');
 }
 
