@@ -28,6 +28,22 @@ export class App {
     return this.page.getByTestId('word-text').filter({ visible: true });
   }
 
+  /** Scrolls through a list too long to be in the page at once, and returns its words in order. */
+  async allWords(count: number): Promise<string[]> {
+    const seen = new Set<string>();
+    await expect
+      .poll(
+        async () => {
+          for (const word of await this.words.allTextContents()) seen.add(word);
+          await this.words.last().evaluate((row) => row.scrollIntoView({ block: 'end' }));
+          return seen.size;
+        },
+        { intervals: [50], timeout: 60_000 },
+      )
+      .toBe(count);
+    return [...seen];
+  }
+
   async startOffline(): Promise<void> {
     await this.page.goto('/');
     await this.button('Use offline').click();
@@ -92,7 +108,8 @@ export class App {
     const feedback = this.page.getByTestId('feedback');
     for (const answer of answers) {
       await this.submit(answer);
-      if ((await feedback.textContent())?.includes('Not quite')) await this.button('Next').click();
+      // The tick after a right answer may have gone by the time a busy machine looks for it.
+      if (await this.button('Next').isVisible()) await this.button('Next').click();
       await expect(feedback).toBeHidden();
     }
   }

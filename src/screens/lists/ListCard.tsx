@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -12,16 +12,21 @@ import { colours, radius, space } from '../../lib/theme';
 import { languageName } from '../../spelling/languages';
 import { counted, gradeName } from '../../spelling/wording';
 
-type Props = { list: ListSummary; selected?: boolean; onOpen(): void; onDelete?(): void };
+type Props = {
+  list: ListSummary;
+  selected?: boolean;
+  onOpen(listId: string): void;
+  onDelete?(listId: string): void;
+};
 
-export function ListCard({ list, selected, onOpen, onDelete }: Props): ReactElement {
+export const ListCard = memo(function ListCard({ list, selected, onOpen, onDelete }: Props): ReactElement {
   const [confirming, setConfirming] = useState(false);
   if (confirming && onDelete) {
     return (
       <ConfirmInPlace
         question={`Delete “${list.title}” with its words, results and shares?`}
         confirmLabel="Delete list"
-        onConfirm={onDelete}
+        onConfirm={() => onDelete(list.id)}
         onCancel={() => setConfirming(false)}
       />
     );
@@ -30,7 +35,7 @@ export function ListCard({ list, selected, onOpen, onDelete }: Props): ReactElem
     list.lowestGrade === null ? null : gradeName(list.lowestGrade, list.highestGrade ?? undefined);
   return (
     <Card style={[styles.card, selected && styles.selected]}>
-      <Tappable onPress={onOpen} style={styles.face}>
+      <Tappable onPress={() => onOpen(list.id)} style={styles.face}>
         <AppText
           variant="subheading"
           numberOfLines={2}
@@ -55,7 +60,7 @@ export function ListCard({ list, selected, onOpen, onDelete }: Props): ReactElem
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: 0 },

@@ -1,6 +1,6 @@
 import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { CardGrid } from '../../components/CardGrid';
@@ -20,8 +20,10 @@ import { ListCard } from './ListCard';
 
 export function ListsScreen({ navigation }: ScreenProps<'Lists'>): ReactElement {
   const scope = useScope();
-  const removal = useAction();
   useReopenWordDraft();
+  const { run, error } = useAction();
+  const open = useCallback((listId: string) => navigation.navigate('ListEditor', { listId }), [navigation]);
+  const remove = useCallback((listId: string) => run(() => deleteList(scope, listId)), [run, scope]);
   return (
     <Page>
       <HeaderCard title="Lists">
@@ -35,7 +37,7 @@ export function ListsScreen({ navigation }: ScreenProps<'Lists'>): ReactElement 
           />
         </Row>
       </HeaderCard>
-      <Notice kind="error" message={removal.error} />
+      <Notice kind="error" message={error} />
       <Loaded reads={[useLists()]}>
         {(lists) =>
           lists.length === 0 ? (
@@ -46,12 +48,7 @@ export function ListsScreen({ navigation }: ScreenProps<'Lists'>): ReactElement 
           ) : (
             <CardGrid>
               {lists.map((list) => (
-                <ListCard
-                  key={list.id}
-                  list={list}
-                  onOpen={() => navigation.navigate('ListEditor', { listId: list.id })}
-                  onDelete={() => removal.run(() => deleteList(scope, list.id))}
-                />
+                <ListCard key={list.id} list={list} onOpen={open} onDelete={remove} />
               ))}
             </CardGrid>
           )

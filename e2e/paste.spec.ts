@@ -1,0 +1,94 @@
+import { expectAccessible } from './support/axe';
+import { expect, test } from './support/test';
+import { madeUpWords } from './support/words';
+
+const entries = (page) => page.getByTestId('pasted-word');
+const values = (page) => entries(page).evaluateAll((inputs) => inputs.map((input) => input.value));
+
+test.beforeEach(({ app }) => app.startOffline());
+
+test('five actions take a pasted list from Lists to 20 saved words, and one undoes it', async ({
+  app,
+  page,
+}) => {
+  const words = madeUpWords(20);
+  await app.button('New list').click();
+  await app.button('Create list').click();
+  await expect(app.field('Word')).toBeFocused();
+  await app.paste(words.map((word, index) => `${index + 1}. ${word}`).join('\r\n'));
+  await app.radio('Grade 4').click();
+  await app.button('Add 20 words').click();
+  await expect(app.text(/^20 words ·/)).toBeVisible();
+  await expect(app.text(words[19])).toBeInViewport();
+  await expect(app.field('Word')).toBeFocused();
+  await app.button('Undo').click();
+  await expect(app.text(/^0 words ·/)).toBeVisible();
+  await page.reload();
+  await expect(app.text(/^0 words ·/)).toBeVisible();
+});
+
+test('the preview shows what was skipped and why, and lines can be restored, edited and removed', async ({
+  app,
+  page,
+}) => {
+  await app.createList({ words: ['edge'] });
+  await app.paste('Challenge words:\n1. badge\n2. edge\n3. brige\n4. fudge\n5. badge');
+  await expect(app.text('3 words, 3 skipped')).toBeVisible();
+  await expect(app.button('Restore edge (Already in this list)')).toBeVisible();
+  await expectAccessible(page);
+
+  await app.button(/^Restore Challenge words/).click();
+  await app.button('Remove fudge').click();
+  await entries(page).nth(2).fill('edge');
+  await app.button('Add 3 words').click();
+  await expect(app.text('Change or remove word 3. “edge” is already in this list')).toBeVisible();
+  await entries(page).nth(0).fill('challenge');
+  await entries(page).nth(2).fill('bridge');
+  await app.button('Add 3 words').click();
+  await expect(app.words).toHaveText(['edge', 'challenge', 'badge', 'bridge']);
+});
+
+test('the paste box offers lower case and splitting at spaces', async ({ app, page }) => {
+  await app.createList();
+  await app.button('Paste a list').click();
+  await expectAccessible(page);
+  await app.field('List to add').focus();
+  await app.paste('Ice Cream\nHigh Street\nCat');
+  await expect.poll(() => values(page)).toEqual(['Ice Cream', 'High Street', 'Cat']);
+  await page.getByRole('switch', { name: 'Split at spaces' }).click();
+  await expect(app.text(/capitals will count/)).toBeVisible();
+  await app.button('Use lower case').click();
+  await app.button('Add 5 words').click();
+  await expect(app.words).toHaveText(['ice', 'cream', 'high', 'street', 'cat']);
+});
+
+test('spreadsheet rows keep their grades and phrases, and a single word is simply pasted @once', async ({
+  app,
+}) => {
+  await app.createList({ grade: 'Grade 5' });
+  await app.paste('Word\tGrade\tSentence\nharbour\t3\tThe boat is in the harbour.\ncat\t\t');
+  await app.button('Add 2 words').click();
+  await expect(app.text('Grade 3 · The boat is in the harbour.')).toBeVisible();
+  await expect(app.text('Grade 5')).toBeVisible();
+  await app.paste('ice cream');
+  await expect(app.field('Word')).toHaveValue('ice cream');
+});
+
+test('too much text or too many words is refused, and nothing is added @once', async ({ app }) => {
+  await app.createList({ words: ['one'] });
+  for (const [text, message] of [
+    ['word\n'.repeat(110_000), /500 KB/],
+    [madeUpWords(1001).join('\n'), /1,000 words/],
+  ] as const) {
+    await app.field('Word').focus();
+    await app.paste(text);
+    await expect(app.text(message)).toBeVisible();
+    await app.button('Back').click();
+  }
+  await app.field('Word').focus();
+  await app.paste(madeUpWords(1000).join('\n'));
+  await app.button('Add 1,000 words').click();
+  await expect(app.text('A list can hold at most 1,000 words')).toBeVisible();
+  await app.button('Back').click();
+  await expect(app.words).toHaveText(['one']);
+});

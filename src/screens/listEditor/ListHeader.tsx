@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { memo, type ReactElement } from 'react';
+
+import { BackHeader } from '../../components/BackHeader';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { languageName } from '../../spelling/languages';
+import type { SpellingList } from '../../spelling/model';
+import { counted } from '../../spelling/wording';
+
+type Props = { list: SpellingList; wordCount: number };
+
+const Buttons = memo(function Buttons({ listId, empty }: { listId: string; empty: boolean }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <>
+      <IconButton
+        variant="plain"
+        label="Edit title and language"
+        icon={Pencil}
+        onPress={() => navigation.navigate('ListDetails', { listId })}
+      />
+      <Button
+        label="Quiz"
+        disabled={empty}
+        onPress={() => navigation.navigate('ProfilePicker', { listId, next: 'Quiz' })}
+      />
+    </>
+  );
+});
+
+export function ListHeader({ list, wordCount }: Props): ReactElement {
+  const navigation = useNavigation();
+  const facts = [counted(wordCount, 'word'), list.weekLabel, languageName(list.languageTag)];
+  return (
+    <BackHeader title={list.title} subtitle={facts.filter(Boolean).join(' · ')} onBack={navigation.goBack}>
+      <Buttons listId={list.id} empty={wordCount === 0} />
+    </BackHeader>
+  );
+}

@@ -1,0 +1,71 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Grip from 'lucide-react-native/icons/grip-vertical';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { IconButton } from '../../components/IconButton';
+import { colours } from '../../lib/theme';
+import { webProps } from '../../lib/webProps';
+import { isRightToLeft } from '../../spelling/languages';
+import type { Word } from '../../spelling/model';
+import { useRowLayout } from './rowLayout';
+import { WordLabel } from './WordLabel';
+
+type Props = {
+  words: readonly Word[];
+  languageTag: string;
+  onMove(word: Word, index: number): Promise<unknown>;
+};
+
+export function ReorderList({ words, languageTag, onMove }: Props): ReactElement {
+  const { style, getItemLayout } = useRowLayout(isRightToLeft(languageTag));
+  // The dropped order shows while it is being saved, so that the row does not spring back.
+  const [dropped, setDropped] = useState<Word[] | null>(null);
+  const [dragging, setDragging] = useState(false);
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <DraggableFlatList
+        data={dropped ?? (words as Word[])}
+        keyExtractor={(word) => word.id}
+        getItemLayout={getItemLayout}
+        windowSize={3}
+        containerStyle={styles.fill}
+        // Until a handle is held, a swipe has to scroll the list.
+        activationDistance={dragging ? 1 : 1000}
+        onDragBegin={() => setDragging(true)}
+        onDragEnd={({ data, to }) => {
+          setDragging(false);
+          setDropped(data);
+          void onMove(data[to]!, to).then(() => setDropped(null));
+        }}
+        renderItem={({ item, getIndex, drag, isActive }) => {
+          const step = (by: number) => () => void onMove(item, (getIndex() ?? 0) + by);
+          return (
+            <View testID={isActive ? 'lifted-word' : undefined} style={[style, isActive && styles.lifted]}>
+              <IconButton
+                variant="plain"
+                label={`Drag ${item.text}`}
+                icon={Grip}
+                onPressIn={drag}
+                {...webProps({ tabIndex: -1 })}
+              />
+              <WordLabel word={item} languageTag={languageTag} />
+              <IconButton variant="plain" label={`Move ${item.text} up`} icon={ArrowUp} onPress={step(-1)} />
+              <IconButton
+                variant="plain"
+                label={`Move ${item.text} down`}
+                icon={ArrowDown}
+                onPress={step(1)}
+              />
+            </View>
+          );
+        }}
+      />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, lifted: { backgroundColor: colours.accentTint } });

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { space } from '../../lib/theme';
+import { isRightToLeft } from '../../spelling/languages';
+import type { Word } from '../../spelling/model';
+import { gradeName } from '../../spelling/wording';
+
+type Props = { word: Word; languageTag: string };
+
+/** Past this length a word takes both of the row's lines, in smaller type. */
+const LONG_WORD = 17;
+
+export function WordLabel({ word, languageTag }: Props): ReactElement {
+  const long = word.text.length > LONG_WORD;
+  const side = isRightToLeft(languageTag) ? styles.right : styles.left;
+  const facts = [
+    gradeName(word.gradeLevel),
+    word.imageKey && 'picture',
+    word.audioKey && 'recording',
+    word.phrase,
+  ];
+  return (
+    <View style={styles.label}>
+      <AppText
+        testID="word-text"
+        variant="word"
+        languageTag={languageTag}
+        numberOfLines={long ? 2 : 1}
+        style={[side, long ? styles.long : styles.short]}
+      >
+        {word.text}
+      </AppText>
+      {!long && (
+        <AppText variant="caption" tone="muted" numberOfLines={1} style={side}>
+          {facts.filter(Boolean).join(' · ')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flex: 1, justifyContent: 'center', paddingHorizontal: space.s },
+  left: { textAlign: 'left' },
+  right: { textAlign: 'right' },
+  short: { lineHeight: 28 },
+  long: { fontSize: 15, lineHeight: 22 },
+});
