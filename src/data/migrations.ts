@@ -43,7 +43,8 @@ const MIGRATIONS: readonly string[] = [
   CREATE INDEX activityResultsOfProfile ON activityResults (profileId, finishedAt);
 
   CREATE TABLE quizPlans (
-    attemptId TEXT PRIMARY KEY REFERENCES attempts (id) ON DELETE CASCADE, wordIds TEXT NOT NULL);
+    attemptId TEXT PRIMARY KEY REFERENCES attempts (id) ON DELETE CASCADE,
+    activeAt INTEGER NOT NULL, wordIds TEXT NOT NULL);
 
   CREATE TABLE media (key TEXT PRIMARY KEY, mimeType TEXT NOT NULL, storedAt INTEGER NOT NULL, bytes BLOB NOT NULL);
   CREATE INDEX wordsWithImage ON words (imageKey, ownerId, deletedAt) WHERE imageKey IS NOT NULL;

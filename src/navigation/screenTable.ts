@@ -1,8 +1,12 @@
 import { lazy, type ComponentType } from 'react';
 
+import { ListEditorScreen } from '../screens/listEditor/ListEditorScreen';
+import { ListDetailsScreen } from '../screens/lists/ListDetailsScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
+import { NewListScreen } from '../screens/lists/NewListScreen';
 import { ProfilePickerScreen } from '../screens/profiles/ProfilePickerScreen';
 import { StudentsScreen } from '../screens/profiles/StudentsScreen';
+import { QuizScreen } from '../screens/quiz/QuizScreen';
 import type { Routes, ScreenProps } from '../screens/routes';
 import { SignInScreen } from '../screens/welcome/SignInScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
@@ -27,6 +31,15 @@ export const screenTable: { [Name in keyof Routes]?: ScreenEntry<Name> } = {
   // Entering words and taking the quiz
   Welcome: { component: WelcomeScreen, path: 'welcome', title: 'Welcome' },
   Lists: { component: ListsScreen, path: '', title: 'Lists', section: 'Lists' },
+  NewList: { component: NewListScreen, path: 'new', title: 'New list', section: 'Lists' },
+  ListDetails: {
+    component: ListDetailsScreen,
+    path: 'lists/:listId/details',
+    title: 'List details',
+    section: 'Lists',
+  },
+  ListEditor: { component: ListEditorScreen, path: 'lists/:listId', title: 'List', section: 'Lists' },
+  Quiz: { component: QuizScreen, path: 'lists/:listId/quiz/:profileId', title: 'Quiz' },
   ProfilePicker: {
     component: ProfilePickerScreen,
     path: 'lists/:listId/who/:next',

@@ -1,0 +1,90 @@
+import { useCallback, useEffect, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Mascot } from '../../components/Mascot';
+import { WordImage } from '../../components/WordImage';
+import { WorkingScreen } from '../../components/WorkingScreen';
+import { useIsCramped, useIsWide } from '../../lib/layout';
+import { space } from '../../lib/theme';
+import type { Word } from '../../spelling/model';
+import { quizProgress, type Quiz, type QuizEvent } from '../../spelling/quiz';
+import { AnswerField } from './AnswerField';
+import { Feedback } from './Feedback';
+import { ListenControls } from './ListenControls';
+
+type Props = {
+  title: string;
+  student: string | undefined;
+  quiz: Quiz;
+  word: Word;
+  accentKeys: readonly string[];
+  /** False when the device can neither speak nor play the word. */
+  audible: boolean;
+  notices?: ReactNode;
+  onSay(word: Word, options?: { slowly?: boolean }): void;
+  onEvent(event: QuizEvent): void;
+  onBack(): void;
+};
+
+/** How long the tick shows after a right answer. */
+const TICK_MS = 700;
+
+export function QuestionView({
+  title,
+  student,
+  quiz,
+  word,
+  accentKeys,
+  audible,
+  notices,
+  onSay,
+  onEvent,
+  onBack,
+}: Props): ReactElement {
+  const { step, languageTag } = quiz;
+  const wide = useIsWide();
+  const roomy = !useIsCramped() && wide;
+  const { current, total, outcomes } = quizProgress(quiz);
+
+  useEffect(() => {
+    if (step.kind === 'asking' || step.kind === 'covered') onSay(word);
+    if (step.kind !== 'right') return undefined;
+    const timer = setTimeout(() => onEvent({ type: 'movedOn' }), TICK_MS);
+    return () => clearTimeout(timer);
+  }, [step, word, onSay, onEvent]);
+
+  const hear = useCallback((slowly: boolean) => onSay(word, { slowly }), [onSay, word]);
+
+  return (
+    <WorkingScreen
+      title={title}
+      subtitle={student}
+      onBack={onBack}
+      current={current}
+      total={total}
+      done={outcomes.length}
+      outcomes={outcomes}
+      notices={notices}
+      actions={<ListenControls word={word} languageTag={languageTag} audible={audible} onHear={hear} />}
+    >
+      <View style={styles.column}>
+        {word.imageKey ? (
+          <WordImage imageKey={word.imageKey} height={roomy ? 200 : 110} />
+        ) : (
+          roomy && (
+            <View style={styles.mascot}>
+              <Mascot size={150} mood={step.kind === 'right' ? 'cheering' : 'calm'} />
+            </View>
+          )
+        )}
+        <AnswerField step={step} languageTag={languageTag} accentKeys={accentKeys} onEvent={onEvent} />
+        <Feedback step={step} word={word} languageTag={languageTag} onEvent={onEvent} />
+      </View>
+    </WorkingScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { alignSelf: 'center', width: '100%', maxWidth: 560, gap: space.xs },
+  mascot: { alignItems: 'center', paddingBottom: space.l },
+});

@@ -1,0 +1,109 @@
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { BackHeader } from '../../components/BackHeader';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { LetterComparison } from '../../components/LetterComparison';
+import { MascotSays } from '../../components/MascotSays';
+import { FORM_WIDTH, Page } from '../../components/Page';
+import { Row } from '../../components/Row';
+import { useAnnouncement } from '../../lib/announce';
+import { space } from '../../lib/theme';
+import { webProps } from '../../lib/webProps';
+import type { Mark } from '../../spelling/quiz';
+import { percentScore } from '../../spelling/scores';
+import { counted } from '../../spelling/wording';
+
+type Props = {
+  title: string;
+  student: string | undefined;
+  languageTag: string;
+  marks: readonly Mark[];
+  /** Whether the missed words have just been practised to the end. */
+  practised: boolean;
+  notices?: ReactNode;
+  onPractise?(): void;
+  onDone(): void;
+};
+
+export function QuizSummary({
+  title,
+  student,
+  languageTag,
+  marks,
+  practised,
+  notices,
+  onPractise,
+  onDone,
+}: Props): ReactElement {
+  const missed = marks.filter((mark) => !mark.isCorrect);
+  const correct = marks.length - missed.length;
+  const score = `${percentScore(correct, marks.length)}%`;
+  const tally = `${correct} of ${marks.length} right`;
+  const praise = practised ? 'You have now spelled every missed word.' : missed.length === 0 && 'Well done!';
+  useAnnouncement(`${score}, ${tally}`);
+
+  // The answer field has gone, so the focus moves to the score for keyboards and screen readers.
+  const result = useRef<View>(null);
+  useEffect(() => result.current?.focus(), []);
+
+  const top = (
+    <View style={styles.top}>
+      <View ref={result} {...webProps({ tabIndex: -1 })} style={styles.result}>
+        <MascotSays
+          title={score}
+          detail={[tally, praise].filter(Boolean).join('\n')}
+          mood={praise || correct > missed.length ? 'cheering' : 'calm'}
+        />
+      </View>
+      <Row wrap style={styles.buttons}>
+        {onPractise && (
+          <Button
+            variant={practised ? 'secondary' : 'primary'}
+            label="Practise missed words"
+            onPress={onPractise}
+          />
+        )}
+        <Button variant={onPractise && !practised ? 'secondary' : 'primary'} label="Done" onPress={onDone} />
+      </Row>
+      {missed.length > 0 && (
+        <AppText variant="subheading" level={2} style={styles.heading}>
+          {counted(missed.length, 'missed word')}
+        </AppText>
+      )}
+    </View>
+  );
+
+  return (
+    <Page
+      scrolls={false}
+      maxWidth={FORM_WIDTH}
+      header={<BackHeader title={title} subtitle={student} onBack={onDone} />}
+    >
+      {notices}
+      <FlatList
+        data={missed}
+        keyExtractor={(mark) => mark.wordId}
+        ListHeaderComponent={top}
+        renderItem={({ item }) => (
+          <Card style={styles.miss}>
+            <AppText variant="word" languageTag={languageTag}>
+              {item.word}
+            </AppText>
+            <LetterComparison word={item.word} typed={item.typed} languageTag={languageTag} compact />
+          </Card>
+        )}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { gap: space.s },
+  result: { outlineWidth: 0, outlineStyle: 'solid' },
+  buttons: { justifyContent: 'center' },
+  heading: { marginTop: space.l },
+  miss: { gap: space.xs, marginTop: space.s, paddingVertical: space.m },
+});
