@@ -67,6 +67,18 @@ export const screenTable: { [Name in keyof Routes]?: ScreenEntry<Name> } = {
     path: 'lists/:listId/study',
     title: 'Study',
   },
+  Results: {
+    component: later(async () => (await import('../screens/results/resultsScreens')).ResultsScreen),
+    path: 'results',
+    title: 'Results',
+    section: 'Results',
+  },
+  Attempt: {
+    component: later(async () => (await import('../screens/results/resultsScreens')).AttemptScreen),
+    path: 'results/:attemptId',
+    title: 'Answers',
+    section: 'Results',
+  },
 
   // Sharing
   SignIn: { component: SignInScreen, path: 'sign-in', title: 'Sign in' },

@@ -9,9 +9,14 @@ export type Stroke = { touchId: number; points: readonly Point[] };
 export type InkProps = Size & { path: string };
 
 export const PEN_WIDTH = 5;
+/** Keeps the whole width of the pen on the board. */
+const EDGE = PEN_WIDTH / 2;
+
+const reach = (side: number): number => Math.max(side - EDGE, EDGE);
 
 /** The writing is shown at its own size, or smaller if the board has shrunk too far to hold it. */
-function scaleToFit(strokes: readonly Stroke[], { width, height }: Size): number {
+function scaleToFit(strokes: readonly Stroke[], board: Size): number {
+  const [width, height] = [reach(board.width), reach(board.height)];
   let scale = 1;
   for (const { points } of strokes) {
     for (const { x, y } of points) {
@@ -25,7 +30,8 @@ function scaleToFit(strokes: readonly Stroke[], { width, height }: Size): number
 /** A touch that has left the board runs along its edge. */
 function pointUnder({ x, y }: Touch, strokes: readonly Stroke[], board: Size): Point {
   const scale = scaleToFit(strokes, board);
-  const within = (value: number, most: number): number => Math.min(Math.max(value, 0), most) / scale;
+  const within = (value: number, side: number): number =>
+    Math.min(Math.max(value, EDGE), reach(side)) / scale;
   return { x: within(x, board.width), y: within(y, board.height) };
 }
 

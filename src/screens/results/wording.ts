@@ -1,0 +1,28 @@
+import { format } from 'date-fns/format';
+
+import type { TrendPoint } from '../../data/results';
+import { percentScore } from '../../spelling/scores';
+
+export function day(time: number): string {
+  return format(time, 'd MMM yyyy');
+}
+
+export function dayAndTime(time: number): string {
+  return format(time, 'd MMM yyyy, HH:mm');
+}
+
+/** Weekly lists often share a title, and then the week tells them apart. */
+export function listName(title: string, weekLabel: string | null): string {
+  return weekLabel ? `${title} (${weekLabel})` : title;
+}
+
+/** The trend chart in words. */
+export function describeTrend(points: readonly TrendPoint[]): string {
+  const scores = points.map(({ correct, total }) => percentScore(correct, total));
+  if (scores.length === 1) return `One quiz so far: ${scores[0]}%.`;
+  const [lowest, highest] = [Math.min(...scores), Math.max(...scores)];
+  const span = `the last ${scores.length} quizzes`;
+  return lowest === highest
+    ? `${highest}% in each of ${span}.`
+    : `From ${scores[0]}% to ${scores.at(-1)}% over ${span}. Lowest ${lowest}%, highest ${highest}%.`;
+}
