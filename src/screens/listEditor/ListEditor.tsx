@@ -23,7 +23,7 @@ import { WordTools } from './WordTools';
 type Props = { list: SpellingList; words: readonly Word[] };
 
 // Dragging brings in the gesture and animation libraries, which nothing else on the core path needs.
-const ReorderList = lazy(async () => ({ default: (await import('./ReorderList')).ReorderList }));
+const ReorderList = lazy(async () => ({ default: (await import('../gestureViews')).ReorderList }));
 
 export function ListEditor({ list, words }: Props): ReactElement {
   const { id: listId, languageTag } = list;
