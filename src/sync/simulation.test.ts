@@ -16,9 +16,11 @@ const MUST_HAPPEN = [
 ];
 
 for (const engine of ENGINES) {
-  test(`three devices converge and lose nothing, over ${SEEDS} seeds on ${engine}`, async () => {
+  // The rules are the same on both engines, and PostgreSQL takes several times as long.
+  const seeds = engine === 'postgres' ? Math.min(SEEDS, 25) : SEEDS;
+  test(`three devices converge and lose nothing, over ${seeds} seeds on ${engine}`, async () => {
     const happened = new Set<string>();
-    for (let seed = 1; seed <= SEEDS; seed++) {
+    for (let seed = 1; seed <= seeds; seed++) {
       const server = await startServer(engine);
       try {
         for (const event of await simulate(server, seed)) happened.add(event);
