@@ -106,6 +106,8 @@ test('an attempt keeps the words as they were asked, after an edit and a reload 
   await expect(rows(app, 'answer')).toHaveText([/^colour/, /^grey.*No answer/]);
   await expect(page.getByRole('img', { name: 'Typed color: u is missing' })).toBeVisible();
   await expect(page.getByTestId('attempt-detail')).toContainText('0 of 2 right');
+  await page.setViewportSize({ width: 320, height: 300 });
+  await expectAccessible(page);
 });
 
 test('empty Results say what to do next', async ({ app, page }) => {

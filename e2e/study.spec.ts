@@ -124,8 +124,8 @@ test('drawing with a finger does not scroll the page @once', async ({ app, page 
   const whiteboard = await study(app);
   await whiteboard.ready();
   await page.setViewportSize({ width: 360, height: 400 });
-  await expect(app.button('Clear')).not.toBeInViewport();
-  await app.button('Clear').scrollIntoViewIfNeeded();
+  await expect(whiteboard.board).not.toBeInViewport({ ratio: 1 });
+  await whiteboard.board.scrollIntoViewIfNeeded();
   const before = await whiteboard.board.boundingBox();
   await whiteboard.draw('touch', [60, 10], [60, 50], [60, 90], [60, 130], [60, 160]);
   expect(await whiteboard.board.boundingBox()).toEqual(before);
@@ -162,8 +162,8 @@ test('CanvasKit is fetched only for Study, and writing made while it loads is ke
 
 test('the whiteboard works when CanvasKit cannot be fetched @once', async ({ app, page }) => {
   await page.route(CANVASKIT, (route) => route.abort());
-  const aborted = page.waitForEvent('console', {
-    predicate: (line) => line.text().includes('Aborted'),
+  const aborted = page.waitForEvent('requestfailed', {
+    predicate: (request) => CANVASKIT.test(request.url()),
     timeout: 60_000,
   });
   const whiteboard = await study(app);

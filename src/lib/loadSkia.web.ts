@@ -10,5 +10,9 @@ export async function loadSkia(): Promise<void> {
   const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb');
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- this is how Metro learns of an asset
   const { uri } = Asset.fromModule(require('canvaskit-wasm/bin/full/canvaskit.wasm'));
-  await LoadSkiaWeb({ locateFile: () => uri });
+  // CanvasKit's own loader turns a failed download into a rejection that nobody can catch.
+  const response = await fetch(uri);
+  if (!response.ok) throw new Error(`CanvasKit could not be fetched (${response.status})`);
+  const file = URL.createObjectURL(await response.blob());
+  await LoadSkiaWeb({ locateFile: () => file }).finally(() => URL.revokeObjectURL(file));
 }

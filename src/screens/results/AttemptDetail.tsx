@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Loaded } from '../../components/Loaded';
 import { space } from '../../lib/theme';
+import { webProps } from '../../lib/webProps';
 import { percentScore } from '../../spelling/scores';
 import { AnswerRow } from './AnswerRow';
 import { GrowingList } from './GrowingList';
@@ -21,15 +22,19 @@ export function AttemptDetail({ attemptId }: Props): ReactElement {
   return (
     <Loaded reads={[useQuizResult(attemptId)]} missing="This result has been deleted">
       {(quiz) => (
-        <Card testID="attempt-detail" style={styles.card}>
+        // It may hold no control, and a keyboard can only scroll what it can focus.
+        <Card testID="attempt-detail" {...webProps({ tabIndex: 0 })} style={styles.card}>
           <AppText variant="heading" level={2} style={styles.start}>
             {quiz.profileName}
           </AppText>
           <AppText variant="strong" style={styles.start}>
             {listName(quiz.listTitle, quiz.weekLabel)}
           </AppText>
-          <AppText tone="secondary" style={styles.summary}>
-            {`${percentScore(quiz.correct, quiz.total)}% · ${quiz.correct} of ${quiz.total} right · ${dayAndTime(quiz.finishedAt)}`}
+          <AppText variant="caption" tone="secondary">
+            {dayAndTime(quiz.finishedAt)}
+          </AppText>
+          <AppText variant="strong" style={styles.summary}>
+            {`${percentScore(quiz.correct, quiz.total)}% · ${quiz.correct} of ${quiz.total} right`}
           </AppText>
           <GrowingList
             read={answers}

@@ -54,7 +54,7 @@ export function ResultsScreen({ navigation, route: { params } }: ScreenProps<'Re
           {scores}
         </ScrollView>
         {openId ? (
-          <ScrollView key={openId} tabIndex={0} style={styles.pane}>
+          <ScrollView key={openId} style={styles.pane}>
             <AttemptDetail attemptId={openId} />
           </ScrollView>
         ) : (

@@ -12,7 +12,6 @@ export function DrawingSurface({ onDown, onMove }: DrawingSurfaceProps): ReactEl
     () =>
       // A pan that starts at no distance claims the touch before the page can scroll.
       Gesture.Pan()
-        .withTestId('drawing')
         .minDistance(0)
         .runOnJS(true)
         .onTouchesDown(({ changedTouches }) => changedTouches.forEach(onDown))

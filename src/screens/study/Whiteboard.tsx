@@ -57,6 +57,19 @@ export function Whiteboard({ wordId }: Props): ReactElement {
 
   return (
     <View role="group" aria-label="Whiteboard" style={styles.whiteboard}>
+      <Row>
+        <AppText variant="caption" tone="secondary" style={styles.hint}>
+          Write it here
+        </AppText>
+        <Button
+          variant="link"
+          label="Undo"
+          icon={Undo2}
+          disabled={blank}
+          onPress={() => setStrokes((all) => all.slice(0, -1))}
+        />
+        <Button variant="link" label="Clear" icon={Eraser} disabled={blank} onPress={() => setStrokes([])} />
+      </Row>
       <View style={styles.frame}>
         <View
           testID="board"
@@ -77,19 +90,6 @@ export function Whiteboard({ wordId }: Props): ReactElement {
           </Suspense>
         </View>
       </View>
-      <Row>
-        <AppText variant="caption" tone="secondary" style={styles.hint}>
-          Write it here
-        </AppText>
-        <Button
-          variant="link"
-          label="Undo"
-          icon={Undo2}
-          disabled={blank}
-          onPress={() => setStrokes((all) => all.slice(0, -1))}
-        />
-        <Button variant="link" label="Clear" icon={Eraser} disabled={blank} onPress={() => setStrokes([])} />
-      </Row>
     </View>
   );
 }
