@@ -1,0 +1,169 @@
+import type { Page } from '@playwright/test';
+import { parseBuffer } from 'music-metadata';
+
+import type { App } from './support/app';
+import { expectAccessible } from './support/axe';
+import { installVoices, spoken } from './support/speech';
+import { expect, test } from './support/test';
+import {
+  bytesAt,
+  damageRecordings,
+  fakeMicrophone,
+  openWord,
+  played,
+  record,
+  saveWord,
+  watchPlayback,
+} from './support/wordEditor';
+
+test.use(fakeMicrophone);
+
+const PHRASE = 'Boats rest in the harbour.';
+const said = async (page: Page) => (await spoken(page)).map(({ text }) => text);
+
+async function openHarbour(app: App, voices = ['en-GB']) {
+  await installVoices(app.page, voices);
+  await watchPlayback(app.page);
+  await app.startOffline();
+  await app.createList({ title: 'Sea', words: ['harbour', 'island'] });
+  await openWord(app, 'harbour');
+  await app.field('Phrase').fill(PHRASE);
+}
+
+async function recordHarbour(app: App, voices?: string[]) {
+  await openHarbour(app, voices);
+  await record(app);
+  await saveWord(app);
+}
+
+async function flipPreference(app: App) {
+  const list = app.page.url();
+  await app.page.goto('/settings');
+  await app.page.getByRole('switch', { name: 'Prefer own recording' }).click();
+  await expect
+    .poll(() => app.page.evaluate(() => localStorage.getItem('persist:settings')))
+    .toContain('"preferOwnRecording":"false"');
+  await app.page.goto(list);
+}
+
+test('acceptance 6: in Study, a preferred recording plays instead of speech', async ({ app, page }) => {
+  await recordHarbour(app);
+  await app.button('Study').click();
+  await expect.poll(() => said(page)).toEqual([PHRASE]);
+  expect(await played(page)).toMatchObject([{ state: 'ended', rate: 1 }]);
+
+  await flipPreference(app);
+  await app.button('Study').click();
+  await expect.poll(() => said(page)).toEqual(['harbour', PHRASE]);
+  expect(await played(page)).toEqual([]);
+});
+
+test('a take stops at 15 seconds, as a WAV file that survives a reload @once', async ({ app, page }) => {
+  await openHarbour(app);
+  await app.button('Record').click();
+  await expect(page.getByRole('timer')).toHaveText(/^\d+ s left$/);
+  await expectAccessible(page);
+  await expect(app.button('Play recording')).toBeVisible({ timeout: 40_000 });
+  await saveWord(app);
+
+  await page.reload();
+  await openWord(app, 'harbour');
+  await app.button('Play recording').click();
+  await app.button('Stop playing').click();
+  await expect(app.button('Play recording')).toBeVisible();
+  const [take] = await played(page);
+  expect(take.state).toBe('cut');
+  const bytes = await bytesAt(page, take.uri);
+  const { format } = await parseBuffer(bytes, { path: 'take.wav' });
+  expect(format).toMatchObject({ codec: 'PCM', numberOfChannels: 1, sampleRate: 22_050, bitsPerSample: 16 });
+  expect(format.duration).toBeLessThanOrEqual(15);
+  expect(format.duration).toBeGreaterThan(10);
+  expect(bytes.subarray(44).some((byte) => byte !== 0)).toBe(true);
+});
+
+test('saving while recording keeps the take, and a recording can be deleted', async ({ app, page }) => {
+  await openHarbour(app);
+  await app.button('Record').click();
+  await expect(page.getByRole('timer')).toBeVisible();
+  await saveWord(app);
+
+  await openWord(app, 'harbour');
+  await app.button('Play recording').click();
+  await expect.poll(() => played(page)).toMatchObject([{ state: 'ended' }]);
+  await app.button('Delete recording').click();
+  await saveWord(app);
+  await openWord(app, 'harbour');
+  await expect(app.button('Record')).toBeVisible();
+});
+
+test('leaving during a take asks first, then frees the microphone @once', async ({ app, page }) => {
+  await openHarbour(app);
+  const streams = await page.evaluateHandle(() => {
+    const opened: MediaStream[] = [];
+    const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = async (wanted) => opened[opened.push(await open(wanted)) - 1];
+    return opened;
+  });
+  const inUse = () => streams.evaluate((opened) => opened.map((stream) => stream.active));
+  await app.button('Record').click();
+  await expect.poll(inUse).toEqual([true]);
+  await app.button('Back').click();
+  await app.button('Discard').click();
+  await expect.poll(inUse).toEqual([false]);
+});
+
+test('the quiz plays the recording, one at a time, and speaks if it cannot @once', async ({ app, page }) => {
+  await recordHarbour(app);
+  await app.startQuiz('Ana');
+  await expect.poll(() => said(page)).toEqual([PHRASE]);
+
+  for (const replay of ['Hear again', 'Hear again', 'Slowly']) {
+    await app.button(replay).click();
+    expect((await played(page)).filter(({ state }) => state === 'playing').length).toBeLessThan(2);
+  }
+  await expect.poll(async () => (await played(page)).at(-1)).toMatchObject({ rate: 0.75, state: 'ended' });
+  expect(await said(page)).not.toContain('harbour');
+
+  await damageRecordings(page);
+  await app.button('Hear again').click();
+  await expect.poll(async () => (await said(page)).slice(-2)).toEqual(['harbour', PHRASE]);
+});
+
+test('with no voice, recordings play even when not preferred, and other words go to an adult @once', async ({
+  app,
+  page,
+}) => {
+  await recordHarbour(app, ['fr-FR']);
+  await flipPreference(app);
+  await app.startQuiz('Ana');
+  await expect.poll(() => played(page)).toMatchObject([{ state: 'ended' }]);
+
+  await damageRecordings(page);
+  await app.button('Hear again').click();
+  await expect(app.button('Hold to show an adult')).toBeVisible();
+  await app.answer('harbour');
+  await expect(app.button('Hold to show an adult')).toBeVisible();
+  expect(await spoken(page)).toEqual([]);
+});
+
+test('a refused microphone shows how to allow it and leaves the form usable', async ({
+  app,
+  page,
+  context,
+}) => {
+  await context.clearPermissions();
+  // Granting a list of permissions refuses all the others.
+  await context.grantPermissions([]);
+  await openHarbour(app);
+  await app.button('Record').click();
+  await expect(app.text(/^The microphone is blocked\. Allow it in this site's settings/)).toBeVisible();
+  await expectAccessible(page);
+  await app.field('Notes').fill('Still typing');
+
+  await context.grantPermissions(['microphone']);
+  await record(app);
+  await expect(app.text(/^The microphone is blocked/)).toBeHidden();
+  await saveWord(app);
+  await openWord(app, 'harbour');
+  await expect(app.field('Notes')).toHaveValue('Still typing');
+});
