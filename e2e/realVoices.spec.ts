@@ -8,7 +8,10 @@ const test = base.extend({
     // eslint-disable-next-line no-empty-pattern -- Playwright reads this pattern to find a fixture's needs
     async ({}, provide) => {
       const service = await startSpeechService();
-      await provide({ ...launchOptions(['--enable-speech-dispatcher']), env: { ...process.env, ...service.env } });
+      await provide({
+        ...launchOptions(['--enable-speech-dispatcher']),
+        env: { ...process.env, ...service.env },
+      });
       await service.stop();
     },
     { scope: 'worker' },

@@ -88,7 +88,9 @@ test('the rate and voice from Settings give a sample, last, and read the quiz', 
   await app.field('Search voices').fill('27');
   await app.radio('Voice 27 en-US').click();
   await expect.poll(() => lastVoice(page)).toBe('Voice 27 en-US');
-  await expect.poll(() => page.evaluate(() => localStorage.getItem('persist:settings'))).toContain('Voice 27');
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('persist:settings')))
+    .toContain('Voice 27');
 
   await page.goto('/');
   await app.createList({ words: ['harbour'] });
