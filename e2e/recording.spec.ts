@@ -37,6 +37,8 @@ async function recordHarbour(app: App, voices?: string[]) {
 }
 
 async function flipPreference(app: App) {
+  await expect(app.button('Add word')).toBeVisible();
+  await expect(app.page).toHaveURL(/\/lists\/[^/]+$/);
   const list = app.page.url();
   await app.page.goto('/settings');
   await app.page.getByRole('switch', { name: 'Prefer own recording' }).click();
@@ -52,6 +54,7 @@ test('acceptance 6: in Study, a preferred recording plays instead of speech', as
   await expect.poll(() => said(page)).toEqual([PHRASE]);
   expect(await played(page)).toMatchObject([{ state: 'ended', rate: 1 }]);
 
+  await app.button('Back').click();
   await flipPreference(app);
   await app.button('Study').click();
   await expect.poll(() => said(page)).toEqual(['harbour', PHRASE]);
@@ -69,6 +72,7 @@ test('a take stops at 15 seconds, as a WAV file that survives a reload @once', a
   await page.reload();
   await openWord(app, 'harbour');
   await app.button('Play recording').click();
+  await expect.poll(() => played(page)).toMatchObject([{ state: 'playing' }]);
   await app.button('Stop playing').click();
   await expect(app.button('Play recording')).toBeVisible();
   const [take] = await played(page);

@@ -56,6 +56,13 @@ test('a voice that fails gives way to another of the same language @once', async
   await expect.poll(() => spoken(page)).toMatchObject([{ text: 'harbour', lang: 'en-US' }]);
 });
 
+test('when every voice fails, the word goes to an adult @once', async ({ app, page }) => {
+  await installVoices(page, ['fr-FR', 'en-GB'], { failing: ['en-GB'] });
+  await startQuiz(app);
+  await expect(app.button('Hold to show an adult')).toBeVisible();
+  expect(await spoken(page)).toEqual([]);
+});
+
 test('replays never pile up, typing never waits, and leaving stops the voice', async ({ app, page }) => {
   await installVoices(page, ['en-GB', 'en-US'], LONG_LINES);
   await startQuiz(app, { phrase: 'Boats rest here.' });

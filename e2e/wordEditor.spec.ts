@@ -77,6 +77,7 @@ test('"Save & next" clears the form, keeps the grade and focuses Word', async ({
     await expect(app.field('Word')).toHaveValue('');
     await expect(app.field('Phrase')).toHaveValue('');
     await expect(app.radio('Grade 4')).toBeChecked();
+    await expect(page).toHaveURL(/\/word$/);
     await page.keyboard.type(next);
   }
   await app.button('Save').dblclick();

@@ -22,15 +22,15 @@ const mockPhone = {
 export const phone = mockPhone;
 
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-US', languageCode: 'en' }] }));
-jest.mock('expo-image', () => ({ Image: require('react-native').Image }));
+jest.mock('expo-image', () => ({ Image: jest.requireActual('react-native').Image }));
 
 jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
   digest: async (_: string, bytes: Uint8Array) =>
-    require('node:crypto').createHash('sha256').update(bytes).digest(),
+    jest.requireActual('node:crypto').createHash('sha256').update(bytes).digest(),
 }));
 
 jest.mock('expo-speech', () => ({

@@ -4,6 +4,11 @@ import { Platform } from 'react-native';
 import { subtags } from '../spelling/languageTags';
 import type { Voice } from '../spelling/voices';
 
+/** After a reload a browser refuses to speak until the first tap, which is no fault of the voice. */
+function awaitsFirstTap(): boolean {
+  return Platform.OS === 'web' && navigator.userActivation?.hasBeenActive === false;
+}
+
 /**
  * Queues the lines after whatever is being said. Resolves to false if the voice reports a failure, and to
  * true when it ends or is stopped. Some engines report nothing, so nothing that the user needs may wait on it.
@@ -19,7 +24,7 @@ export function speak(lines: readonly string[], voice: Voice, rate: number): Pro
         rate,
         onDone: () => resolve(true),
         onStopped: () => resolve(true),
-        onError: () => resolve(false),
+        onError: () => resolve(awaitsFirstTap()),
       });
     }
   });

@@ -17,6 +17,8 @@ type Narration = {
   slowly: boolean;
   /** Told whether a recording that is on the device could be played. */
   onRecordingTried(key: string, played: boolean): void;
+  /** Told whether any of the language's voices could speak. */
+  onVoicesTried(spoke: boolean): void;
 };
 
 const SLOW_SPEECH = 0.6;
@@ -82,5 +84,7 @@ export async function narrate(narration: Narration, signal: AbortSignal): Promis
 
   await untilVoices(hasVoice, signal);
   const spoke = await speakLines(narration, lines, signal);
+  if (signal.aborted) return;
+  narration.onVoicesTried(spoke);
   if (!spoke && !recordingFirst) await playRecording(narration, signal);
 }

@@ -10,6 +10,7 @@ export type Narrator = {
   /** Says the word and then its phrase, cutting off the last. It returns at once and keeps its identity. */
   say(word: SpokenWord, options?: { slowly?: boolean }): void;
   stop(): void;
+  /** It is also `none` from when the listed voices all fail until one speaks again. */
   voice: 'loading' | 'ready' | 'none';
   /** False when there is no voice, and no recording that is on this device and plays. */
   canSay(word: SpokenWord): boolean;
@@ -21,7 +22,8 @@ export function useNarrator(languageTag: string): Narrator {
   const settings = useAppSelector((state) => state.settings);
   const { play, stop } = useSoundTurns();
   const voices = useVoices(languageTag);
-  const voice = voices === undefined ? 'loading' : voices.length > 0 ? 'ready' : 'none';
+  const [failedTag, setFailedTag] = useState<string>();
+  const voice = !voices ? 'loading' : voices.length > 0 && failedTag !== languageTag ? 'ready' : 'none';
   const storedKeys = useMediaKeys(voice === 'none' ? undefined : null).data;
   const [unplayable, setUnplayable] = useState<readonly string[]>([]);
 
@@ -37,7 +39,11 @@ export function useNarrator(languageTag: string): Narrator {
           if (keys.includes(key) !== played) return keys;
           return played ? keys.filter((other) => other !== key) : [...keys, key];
         });
-      void play((signal) => narrate({ ...latest.current, word, slowly, onRecordingTried }, signal));
+      void play((signal) => {
+        const now = latest.current;
+        const onVoicesTried = (spoke: boolean): void => setFailedTag(spoke ? undefined : now.languageTag);
+        return narrate({ ...now, word, slowly, onRecordingTried, onVoicesTried }, signal);
+      });
     },
     [play],
   );
