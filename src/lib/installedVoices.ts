@@ -11,6 +11,7 @@ let byLanguage: Map<string, Voice[]> | undefined;
 const rankedByTag = new Map<string, readonly Voice[]>();
 const listeners = new Set<() => void>();
 let watching = false;
+let requests = 0;
 
 function describe(voice: SystemVoice & Partial<WebVoice>): Voice {
   return {
@@ -33,12 +34,13 @@ function publish(voices: Voice[]): void {
 }
 
 export function refreshVoices(): void {
+  const request = ++requests;
   const giveUp = (): void => {
     if (!byLanguage) publish([]);
   };
   const timer = setTimeout(giveUp, PATIENCE_MS);
   getAvailableVoicesAsync()
-    .then((voices) => publish(voices.map(describe)), giveUp)
+    .then((voices) => request === requests && publish(voices.map(describe)), giveUp)
     .finally(() => clearTimeout(timer));
 }
 
@@ -47,9 +49,10 @@ export function onVoicesChange(listener: () => void): () => void {
   listeners.add(listener);
   if (!watching) {
     watching = true;
-    refreshVoices();
     AppState.addEventListener('change', (state) => state === 'active' && refreshVoices());
     if (Platform.OS === 'web') window.speechSynthesis?.addEventListener('voiceschanged', refreshVoices);
+    // Last, so that on the web the listener's request replaces this one and a long list is sorted once.
+    refreshVoices();
   }
   return () => void listeners.delete(listener);
 }

@@ -13,7 +13,7 @@ export type Narrator = {
   /** It is also `none` from when the listed voices all fail until one speaks again. */
   voice: 'loading' | 'ready' | 'none';
   /** False when there is no voice, and no recording that is on this device and plays. */
-  canSay(word: SpokenWord): boolean;
+  canSay(word: Pick<SpokenWord, 'audioKey'>): boolean;
 };
 
 /** Reads words aloud in one language for as long as the screen is in view. */

@@ -30,7 +30,7 @@ export function PictureCard({ imageKey, picture, onPick, onRemove }: Props): Rea
         <Spinner />
       ) : imageKey === null ? (
         <AppText variant="caption" tone="secondary">
-          Shown in the quiz, so choose one without the word in it.
+          The quiz shows it, so it should not give the spelling away.
         </AppText>
       ) : (
         <WordImage imageKey={imageKey} height={160} />

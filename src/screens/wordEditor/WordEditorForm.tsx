@@ -97,7 +97,7 @@ export function WordEditorForm({ list, words, word, onClose, onNext }: Props): R
                 icon={Volume}
                 label="Hear how the quiz says it"
                 keepsFocus
-                disabled={recording.phase !== 'idle'}
+                disabled={recording.phase !== 'idle' || !narrator.canSay({ audioKey })}
                 onPress={() => narrator.say(form.getValues())}
               />
             }

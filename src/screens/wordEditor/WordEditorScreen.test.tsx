@@ -126,6 +126,18 @@ test('a failed save says so and keeps everything for another try', async () => {
   expect(await save()).toMatchObject({ phrase: 'Boats rest here.' });
 });
 
+test('a take that is lost during a save is reported, and the word waits', async () => {
+  const { save } = await openHarbour();
+  jest.spyOn(useAudioRecorder({} as never), 'stop').mockRejectedValueOnce(new Error('Interrupted'));
+  await type('Phrase', 'Boats rest here.');
+  await press('Record');
+  await screen.findByText(/ s left$/);
+  await press('Save');
+  await screen.findByText(/couldn't be kept/, {}, { timeout: 20_000 });
+  expect(phone.calls.at(-1)).toBe('playback mode');
+  expect(await save()).toMatchObject({ phrase: 'Boats rest here.', audioKey: null });
+});
+
 test('the text stays when another device deletes the word', async () => {
   const { scope, id } = await openHarbour();
   await type('Phrase', 'Boats rest here.');

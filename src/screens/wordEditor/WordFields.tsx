@@ -69,7 +69,7 @@ export function WordFields({ control, languageTag, autoFocus, beside, onMoveTo }
         {...enterMovesTo('synonyms')}
         name="antonyms"
         label="Antonyms"
-        hint="optional, with commas between"
+        hint="optional, use commas"
       />
       <FormField
         {...inLanguage}
@@ -77,7 +77,7 @@ export function WordFields({ control, languageTag, autoFocus, beside, onMoveTo }
         {...enterMovesTo('notes')}
         name="synonyms"
         label="Synonyms"
-        hint="optional, with commas between"
+        hint="optional, use commas"
       />
       <FormField
         control={control}

@@ -5,6 +5,7 @@ import { useForm, type FieldErrors, type UseFormReturn } from 'react-hook-form';
 import { useAction } from '../../components/useAction';
 import { addWords, updateWord } from '../../data/words';
 import { pickPicture, recoverPicture, type PictureSource } from '../../lib/picturePicker';
+import { RuleError } from '../../spelling/fields';
 import type { Word, WordContent } from '../../spelling/model';
 import { alreadyInList } from '../../spelling/wording';
 import { useScope, useSetting } from '../../store/hooks';
@@ -30,6 +31,7 @@ export type WordEditor = {
 };
 
 const TEXT_FIELDS = ['text', 'phrase', 'antonyms', 'synonyms', 'notes'] as const;
+const FILE_LOST = "The new recording or image couldn't be kept. Try it again, or save without it.";
 
 export function useWordEditor(listId: string, words: readonly Word[], word: Word | undefined): WordEditor {
   const scope = useScope();
@@ -81,6 +83,7 @@ export function useWordEditor(listId: string, words: readonly Word[], word: Word
       }
     }, showFault);
     if ((await recording.finish()) && (await picture.finish())) await submit();
+    else await write.run(() => Promise.reject(new RuleError(FILE_LOST)));
     saving.current = false;
     return saved;
   }
