@@ -3,6 +3,7 @@ import { expectAccessible } from './support/axe';
 import { installVoices, spoken } from './support/speech';
 import { expect, test } from './support/test';
 import { Whiteboard } from './support/whiteboard';
+import { chooseImage, photo, picture } from './support/wordEditor';
 
 const CANVASKIT = /canvaskit.*\.wasm/;
 
@@ -15,7 +16,7 @@ async function study(app: App, words = ['harbour', 'island']): Promise<Whiteboar
   return new Whiteboard(app.page);
 }
 
-test('Study shows and says each word and its phrase, forwards and back', async ({ app, page }) => {
+test('Study shows and says each word with its phrase and image, forwards and back', async ({ app, page }) => {
   const phrase = 'The boats stayed in the harbour.';
   const heard = async () => (await spoken(page)).map((line) => line.text);
   await installVoices(page, ['en-GB']);
@@ -23,11 +24,14 @@ test('Study shows and says each word and its phrase, forwards and back', async (
   await app.createList({ words: ['harbour', 'island'] });
   await app.button('Edit harbour').click();
   await app.field('Phrase').fill(phrase);
+  await chooseImage(app, await photo());
+  await expect(picture(page)).toBeVisible();
   await app.button('Save').click();
   await app.button('Study').click();
 
   await expect(app.text('1/2')).toBeVisible();
   await expect(app.text(phrase)).toBeVisible();
+  await expect(picture(page)).toBeVisible();
   await expect(app.button('Previous')).toBeDisabled();
   await expect.poll(heard).toEqual(['harbour', phrase]);
   await app.button('Hear again').click();
@@ -38,6 +42,7 @@ test('Study shows and says each word and its phrase, forwards and back', async (
   await app.button('Next').click();
   await expect(page.getByTestId('study-word')).toHaveText('island');
   await expect(app.text(phrase)).toBeHidden();
+  await expect(picture(page)).toBeHidden();
   await expect.poll(async () => (await heard()).slice(4)).toEqual(['island']);
   await app.button('Previous').click();
   await expect.poll(async () => (await heard()).slice(5)).toEqual(['harbour', phrase]);
