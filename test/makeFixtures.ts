@@ -50,8 +50,9 @@ async function main() {
     await saveRows(device, tx, 'attempts', [attempt]);
     await saveRows(device, tx, 'answers', [sample.answer(attempt.id, harbour!.id)]);
     await saveRows(device, tx, 'activityResults', [sample.activityResult(listId, profileId)]);
-    await tx.run('INSERT INTO quizPlans (attemptId, wordIds) VALUES (?, ?)', [
+    await tx.run('INSERT INTO quizPlans (attemptId, activeAt, wordIds) VALUES (?, ?, ?)', [
       attempt.id,
+      attempt.startedAt,
       `["${harbour!.id}"]`,
     ]);
   });
