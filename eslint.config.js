@@ -42,7 +42,7 @@ const tests = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 const notInHermes = 'Hermes, the engine on phones, lacks this.';
 
 module.exports = defineConfig([
-  { ignores: ['dist/', 'ios/', 'android/', '.expo/', 'storybook-static/', 'test-results/'] },
+  { ignores: ['dist/', 'ios/', 'android/', '.expo/', 'test-results/'] },
   expo,
   {
     files: ['*.js', 'scripts/**', 'bin/**', 'server/**', 'bench/**', ...tests],
