@@ -1,20 +1,12 @@
-import { readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
-
 import { ensureDependencies } from './dependencies.mjs';
-import { root, run } from './run.mjs';
-import { filesUnder, whenStale } from './whenStale.mjs';
+import { root } from './run.mjs';
+import { whenStale } from './whenStale.mjs';
 
-const web = join(root, 'dist', 'web');
-const shared = ['package-lock.json', 'scripts/build.mjs'];
+const shared = ['package-lock.json', 'scripts'];
 
-function buildWeb() {
-  rmSync(web, { recursive: true, force: true });
-  run('expo', ['export', '--platform', 'web', '--output-dir', 'dist/web']);
-  for (const file of filesUnder(web).filter((name) => /\.(js|wasm|ttf)$/.test(name))) {
-    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
-  }
+// Libraries are imported only once they are sure to be installed.
+async function buildWeb() {
+  await (await import('./buildWeb.mjs')).buildWeb();
 }
 
 async function buildServer() {

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Spinner } from '../components/Loaded';
 import { useIsWide } from '../lib/layout';
+import { restart } from '../lib/restart';
 import { colours } from '../lib/theme';
 import type { Section } from './screenTable';
 import { SectionBar } from './SectionBar';
@@ -24,7 +25,9 @@ export function ScreenFrame({ name, section, children }: Props): ReactElement {
         {wide && section && <SectionBar active={section} upright />}
         {/* Android needs this too: edge-to-edge windows are not resized for the keyboard. */}
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.frame}>
-          <ErrorBoundary onRecover={() => navigation.reset({ index: 0, routes: [{ name: 'Lists' }] })}>
+          <ErrorBoundary
+            onRecover={() => restart(() => navigation.reset({ index: 0, routes: [{ name: 'Lists' }] }))}
+          >
             <Suspense fallback={<Spinner />}>{children}</Suspense>
           </ErrorBoundary>
         </KeyboardAvoidingView>

@@ -5,6 +5,7 @@ import { failureMessage } from '../components/useAction';
 import { openDatabase } from '../data/database';
 import { openExpoDriver } from '../data/expoDriver';
 import { loadFonts } from '../lib/fonts';
+import { keepOffline } from '../lib/keepOffline';
 import { claimStorage } from '../lib/storageLock';
 import { openStore, type AppStore } from '../store/store';
 import { startBackgroundWork } from '../sync/background';
@@ -23,6 +24,7 @@ async function start(onOtherTab: () => void): Promise<AppStore> {
   const store = await openStore(db);
   startBackgroundWork(store, db);
   await fonts;
+  keepOffline();
   return store;
 }
 
