@@ -1,10 +1,13 @@
 import { createApi, fakeBaseQuery, skipToken } from '@reduxjs/toolkit/query/react';
 
 import type { Change, Database, Scope } from '../data/database';
+import { TABLES } from '../spelling/model';
 import { useAppSelector } from './hooks';
 
 /** A table, or `wordRows`: the words as changed in a way that `Change.words` does not describe. */
 export type ReadTag = Change['table'] | 'wordRows';
+
+const READ_TAGS: ReadTag[] = [...TABLES, 'media', 'wordRows'];
 
 /** `data` is undefined until the first result for this argument arrives. */
 export type Read<Result> = { data: Result | undefined; failed: boolean; retry(): void };
@@ -14,6 +17,7 @@ type Request<Arg> = { ownerId: string; arg: Arg };
 export const readCache = createApi({
   reducerPath: 'reads',
   baseQuery: fakeBaseQuery<string>(),
+  tagTypes: READ_TAGS,
   endpoints: () => ({}),
 });
 
@@ -26,7 +30,7 @@ export function defineRead<Result, Arg = void>(
   tags: ReadTag[],
   read: (scope: Scope, arg: Arg) => Promise<Result>,
 ): (arg: Arg | null) => Read<Result> {
-  const endpoint = readCache.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({
+  const endpoint = readCache.injectEndpoints({
     overrideExisting: true,
     endpoints: (build) => ({
       [name]: build.query<unknown, Request<unknown>>({

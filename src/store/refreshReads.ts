@@ -31,5 +31,5 @@ export function refreshReads(store: AppStore, changes: Change[]): void {
     tags.add(table);
     if (table === 'words' && !(words && mergeWords(store, words))) tags.add('wordRows');
   }
-  store.dispatch(readCache.util.invalidateTags([...tags] as never[]));
+  store.dispatch(readCache.util.invalidateTags([...tags]));
 }
