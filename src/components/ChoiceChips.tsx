@@ -22,6 +22,8 @@ type Props<Value> = {
   kind?: 'radio' | 'tab';
   /** One line that scrolls sideways, in place of wrapping. */
   oneLine?: boolean;
+  /** Round chips set close together, for labels of one or two letters. */
+  dense?: boolean;
   keepsFocus?: boolean;
 };
 
@@ -36,6 +38,7 @@ export function ChoiceChips<Value extends string | number>({
   onChange,
   kind = 'radio',
   oneLine,
+  dense,
   keepsFocus,
 }: Props<Value>): ReactElement {
   const chips = useRef<(View | null)[]>([]);
@@ -46,7 +49,7 @@ export function ChoiceChips<Value extends string | number>({
     <View
       role={kind === 'tab' ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      style={[styles.group, !oneLine && styles.wrap]}
+      style={[styles.group, !oneLine && styles.wrap, dense && styles.denseGroup]}
     >
       {choices.map((choice, index) => {
         const chosen = index === chosenAt;
@@ -76,6 +79,7 @@ export function ChoiceChips<Value extends string | number>({
             }
             style={[
               styles.chip,
+              dense && styles.denseChip,
               chosen && styles.chosen,
               choice.fill !== undefined && { backgroundColor: choice.fill },
             ]}
@@ -117,5 +121,7 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     backgroundColor: colours.field,
   },
+  denseGroup: { gap: 2 },
+  denseChip: { paddingHorizontal: space.xs },
   chosen: { borderColor: colours.accent, backgroundColor: colours.accentTint },
 });

@@ -27,6 +27,7 @@ export function GradePicker({ value, onChange }: Props): ReactElement {
         value={value}
         onChange={onChange}
         oneLine={!useIsWide()}
+        dense
         keepsFocus
       />
     </Row>

@@ -9,8 +9,12 @@ import { AppText } from './AppText';
 type Props = { word: string; typed: string; languageTag: string; compact?: boolean };
 
 const SIGNS: Record<LetterMark, string> = { right: ' ', wrong: '×', missing: '+', extra: '−' };
-const LEGEND = { wrong: 'wrong letter', missing: 'missing letter', extra: 'extra letter' } as const;
 const FAULTS = ['wrong', 'missing', 'extra'] as const;
+
+/** Up to this many columns squeeze onto one line of a phone; up to the second number, in large type. */
+const MOST_FITTED = 14;
+const MOST_LARGE = 10;
+const WIDEST_COLUMN = 34;
 
 const shown = (letter: string): string => (letter === ' ' ? '␣' : letter || ' ');
 const named = (letter: string): string => (letter === ' ' ? 'a space' : letter);
@@ -31,7 +35,8 @@ export function LetterComparison({ word, typed, languageTag, compact }: Props): 
     );
   }
   const columns = markLetters(word, typed, languageTag);
-  const letter = [styles.letter, compact && styles.smallLetter];
+  const fitted = columns.length <= MOST_FITTED;
+  const letter = [styles.letter, (compact || columns.length > MOST_LARGE) && styles.smallLetter];
   const legend = FAULTS.filter((fault) => columns.some(({ mark }) => mark === fault));
   return (
     <View
@@ -40,21 +45,27 @@ export function LetterComparison({ word, typed, languageTag, compact }: Props): 
       aria-label={`Typed ${typed}: ${columns.flatMap(describe).join(', ')}`}
       style={styles.comparison}
     >
-      <View style={[styles.columns, isRightToLeft(languageTag) && styles.rightToLeft]}>
+      <View
+        style={[
+          styles.columns,
+          isRightToLeft(languageTag) && styles.rightToLeft,
+          fitted && { maxWidth: columns.length * WIDEST_COLUMN },
+        ]}
+      >
         {columns.map(({ mark, expected, typed: given }, index) => (
-          <View key={index} testID={`letter-${mark}`} style={styles.column}>
-            <Text style={[letter, mark !== 'right' && (given === '' ? styles.gap : styles.fault)]}>
-              {shown(given)}
-            </Text>
+          <View
+            key={index}
+            testID={`letter-${mark}`}
+            style={[styles.column, fitted && styles.fitted, mark !== 'right' && styles.marked]}
+          >
+            <Text style={[letter, mark !== 'right' && given !== '' && styles.fault]}>{shown(given)}</Text>
             <Text style={styles.sign}>{SIGNS[mark]}</Text>
-            <Text style={[letter, mark !== 'right' && (expected === '' ? styles.gap : styles.fix)]}>
-              {shown(expected)}
-            </Text>
+            <Text style={[letter, mark !== 'right' && expected !== '' && styles.fix]}>{shown(expected)}</Text>
           </View>
         ))}
       </View>
       <AppText variant="caption" tone="secondary">
-        {legend.map((fault) => `${SIGNS[fault]}\u00a0${LEGEND[fault]}`).join('   ')}
+        {['Typed on top.', ...legend.map((fault) => `${SIGNS[fault]}\u00a0${fault}`)].join('  ')}
       </AppText>
     </View>
   );
@@ -62,26 +73,21 @@ export function LetterComparison({ word, typed, languageTag, compact }: Props): 
 
 const styles = StyleSheet.create({
   comparison: { gap: space.xs },
-  columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 2, rowGap: space.m },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 1, rowGap: space.m },
   rightToLeft: { flexDirection: 'row-reverse' },
-  column: { alignItems: 'stretch' },
-  letter: {
-    ...faces.spelling,
+  column: {
     overflow: 'hidden',
-    minWidth: 26,
-    paddingHorizontal: 2,
+    minWidth: 22,
     borderRadius: 6,
     borderWidth: 1,
     borderColor: colours.border,
     backgroundColor: colours.card,
-    color: colours.text,
-    fontSize: 22,
-    lineHeight: 34,
-    textAlign: 'center',
   },
-  smallLetter: { minWidth: 22, fontSize: 17, lineHeight: 26 },
+  fitted: { flexGrow: 1, minWidth: 16 },
+  marked: { borderColor: colours.error },
+  letter: { ...faces.spelling, color: colours.text, fontSize: 22, lineHeight: 34, textAlign: 'center' },
+  smallLetter: { fontSize: 17, lineHeight: 26 },
   sign: { ...faces.heavy, color: colours.error, fontSize: 16, lineHeight: 16, textAlign: 'center' },
-  fault: { borderColor: colours.error, backgroundColor: colours.wrong },
-  fix: { borderColor: colours.rightInk, backgroundColor: colours.right },
-  gap: { borderColor: colours.muted, borderStyle: 'dashed' },
+  fault: { backgroundColor: colours.wrong },
+  fix: { backgroundColor: colours.right },
 });

@@ -9,18 +9,20 @@ import type { Mood } from './mascotShapes';
 type Props = {
   title: string;
   detail?: string;
+  /** For a title that is a score. */
+  large?: boolean;
   mood?: Mood;
   /** What to do next, shown under the mascot. */
   children?: ReactNode;
 };
 
 /** The mascot under a speech bubble: for empty states, dead ends and scores. */
-export function MascotSays({ title, detail, mood, children }: Props): ReactElement {
+export function MascotSays({ title, detail, large, mood, children }: Props): ReactElement {
   return (
     <View style={styles.stage}>
       <View style={styles.bubble}>
         <View style={styles.tail} />
-        <AppText variant="heading" level={2} centred>
+        <AppText variant={large ? 'score' : 'heading'} level={2} centred>
           {title}
         </AppText>
         {detail !== undefined && (

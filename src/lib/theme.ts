@@ -52,6 +52,7 @@ export const faces = {
 };
 
 export const typeStyles = {
+  score: { ...faces.heavy, fontSize: 48, lineHeight: 56 },
   title: { ...faces.heavy, fontSize: 28, lineHeight: 34 },
   heading: { ...faces.heavy, fontSize: 22, lineHeight: 28 },
   subheading: { ...faces.heavy, fontSize: 19, lineHeight: 24 },

@@ -43,7 +43,7 @@ export const ListsPane = memo(function ListsPane({ selectedId, onSelect }: Props
 });
 
 const styles = StyleSheet.create({
-  pane: { width: '27%', minWidth: 210, maxWidth: 320, borderRightWidth: 1, borderColor: colours.border },
+  pane: { width: '23%', minWidth: 200, maxWidth: 320, borderRightWidth: 1, borderColor: colours.border },
   heading: { justifyContent: 'space-between', paddingHorizontal: space.l, paddingTop: space.m },
   cards: { gap: space.s, padding: space.m },
 });

@@ -5,7 +5,7 @@ import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Loaded } from '../../components/Loaded';
-import { Page } from '../../components/Page';
+import { FORM_WIDTH, Page } from '../../components/Page';
 import { Toggle } from '../../components/Toggle';
 import { space } from '../../lib/theme';
 import { useSetting } from '../../store/hooks';
@@ -22,6 +22,7 @@ export function ProfilePickerScreen({ navigation, route }: ScreenProps<'ProfileP
   const anyone = Boolean(read.data?.length);
   return (
     <Page
+      maxWidth={FORM_WIDTH}
       header={
         <BackHeader title={anyone ? 'Tap your name' : undefined} onBack={navigation.goBack}>
           {anyone && (
@@ -49,4 +50,4 @@ export function ProfilePickerScreen({ navigation, route }: ScreenProps<'ProfileP
   );
 }
 
-const styles = StyleSheet.create({ option: { maxWidth: 460, paddingVertical: space.xs } });
+const styles = StyleSheet.create({ option: { paddingVertical: space.xs } });

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { CardGrid } from '../../components/CardGrid';
@@ -63,11 +62,7 @@ export function ProfileRoster({ profiles, editable, onChoose, children }: Props)
         ))}
       </CardGrid>
       {children}
-      <Card title="Someone new" style={styles.newcomer}>
-        {form}
-      </Card>
+      <Card title="Someone new">{form}</Card>
     </>
   );
 }
-
-const styles = StyleSheet.create({ newcomer: { maxWidth: 460 } });

@@ -67,7 +67,7 @@ export const AnswerField = memo(function AnswerField({
         {...NO_HINTS}
         label="Your answer"
         hideLabel
-        placeholder={{ asking: 'Type the word', covered: 'Type it again', right: '', wrong: '' }[step.kind]}
+        placeholder={{ asking: 'Type here', covered: 'Try again', right: '', wrong: '' }[step.kind]}
         languageTag={languageTag}
         error={error}
         autoFocus

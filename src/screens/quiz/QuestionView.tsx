@@ -2,7 +2,6 @@ import { useCallback, useEffect, type ReactElement, type ReactNode } from 'react
 import { StyleSheet, View } from 'react-native';
 
 import { Mascot } from '../../components/Mascot';
-import { WordImage } from '../../components/WordImage';
 import { WorkingScreen } from '../../components/WorkingScreen';
 import { useIsCramped, useIsWide } from '../../lib/layout';
 import { space } from '../../lib/theme';
@@ -21,6 +20,8 @@ type Props = {
   /** False when the device can neither speak nor play the word. */
   audible: boolean;
   notices?: ReactNode;
+  /** Draws the word's picture, if it has one. */
+  picture?(height: number): ReactNode;
   onSay(word: Word, options?: { slowly?: boolean }): void;
   onEvent(event: QuizEvent): void;
   onBack(): void;
@@ -37,13 +38,15 @@ export function QuestionView({
   accentKeys,
   audible,
   notices,
+  picture,
   onSay,
   onEvent,
   onBack,
 }: Props): ReactElement {
   const { step, languageTag } = quiz;
   const wide = useIsWide();
-  const roomy = !useIsCramped() && wide;
+  const cramped = useIsCramped();
+  const roomy = wide && !cramped;
   const { current, total, outcomes } = quizProgress(quiz);
 
   useEffect(() => {
@@ -54,6 +57,12 @@ export function QuestionView({
   }, [step, word, onSay, onEvent]);
 
   const hear = useCallback((slowly: boolean) => onSay(word, { slowly }), [onSay, word]);
+
+  const mascot = (
+    <View style={styles.mascot}>
+      <Mascot size={wide ? 150 : 120} mood={step.kind === 'right' ? 'cheering' : 'calm'} />
+    </View>
+  );
 
   return (
     <WorkingScreen
@@ -68,17 +77,10 @@ export function QuestionView({
       actions={<ListenControls word={word} languageTag={languageTag} audible={audible} onHear={hear} />}
     >
       <View style={styles.column}>
-        {word.imageKey ? (
-          <WordImage imageKey={word.imageKey} height={roomy ? 200 : 110} />
-        ) : (
-          roomy && (
-            <View style={styles.mascot}>
-              <Mascot size={150} mood={step.kind === 'right' ? 'cheering' : 'calm'} />
-            </View>
-          )
-        )}
+        {picture ? picture(roomy ? 200 : 110) : roomy && mascot}
         <AnswerField step={step} languageTag={languageTag} accentKeys={accentKeys} onEvent={onEvent} />
         <Feedback step={step} word={word} languageTag={languageTag} onEvent={onEvent} />
+        {!wide && !cramped && !picture && step.kind !== 'wrong' && mascot}
       </View>
     </WorkingScreen>
   );
@@ -86,5 +88,5 @@ export function QuestionView({
 
 const styles = StyleSheet.create({
   column: { alignSelf: 'center', width: '100%', maxWidth: 560, gap: space.xs },
-  mascot: { alignItems: 'center', paddingBottom: space.l },
+  mascot: { alignItems: 'center', paddingVertical: space.m },
 });

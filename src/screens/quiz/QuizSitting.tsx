@@ -5,6 +5,7 @@ import { LeaveGuard } from '../../components/LeaveGuard';
 import { MascotSays } from '../../components/MascotSays';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
+import { WordImage } from '../../components/WordImage';
 import type { OpenAttempt } from '../../data/attempts';
 import { accentKeys } from '../../spelling/accentKeys';
 import { advanceQuiz, startQuiz, type Quiz, type QuizEvent } from '../../spelling/quiz';
@@ -106,6 +107,7 @@ export function QuizSitting({
       quiz={running}
       word={word}
       accentKeys={keys}
+      picture={word.imageKey ? (height) => <WordImage imageKey={word.imageKey} height={height} /> : undefined}
       audible={narrator.voice === 'loading' || narrator.canSay(word)}
       onSay={narrator.say}
       onEvent={practice ? sendToPractice : sendToQuiz}

@@ -54,6 +54,7 @@ export function QuizSummary({
       <View ref={result} {...webProps({ tabIndex: -1 })} style={styles.result}>
         <MascotSays
           title={score}
+          large
           detail={[tally, praise].filter(Boolean).join('\n')}
           mood={praise || correct > missed.length ? 'cheering' : 'calm'}
         />
