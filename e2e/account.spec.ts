@@ -85,7 +85,7 @@ test('offline use makes no call and fetches no network code', { tag: '@once' }, 
   await app.button('Share').click();
   await expect(app.text('Sign-in is needed to share a list')).toBeVisible();
   expect(calls).toEqual([]);
-  expect((await Promise.all(scripts)).filter((code) => code.includes('AxiosError'))).toHaveLength(0);
+  expect((await Promise.all(scripts)).some((code) => code.includes('AxiosError'))).toBe(false);
 });
 
 test('signing in merges offline work with the account', { tag: '@once' }, async ({ app, otherDevice }) => {

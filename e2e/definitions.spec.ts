@@ -40,8 +40,7 @@ test(
   async ({ app, page }) => {
     const calls = recordCalls(page);
     await app.startOffline();
-    await study(app, ['island', 'harbour']);
-    await app.button('Next').click();
+    await study(app, ['harbour']);
     await page.context().setOffline(true);
     await app.button('Definition').click();
     await expect(app.text(CONNECT)).toBeVisible();
@@ -76,6 +75,8 @@ test(
     await expect(app.text("Couldn't load definitions. Try again.")).toBeVisible();
     await app.button('Try again').click();
     await expect(definitions(app).getByRole('listitem').first()).toContainText('month');
+    await app.button('Definition').click();
+    await expect(definitions(app)).toBeHidden();
 
     await app.button('Next').click();
     await app.button('Definition').click();

@@ -23,6 +23,7 @@ test('acceptance 12: an edit reaches the other device within a minute', async ({
   await startSignedIn(other, email);
   await listCard(other, 'Week 1').click();
   await expect(other.words).toHaveText(['harbor']);
+  await other.field('Word').fill('isla');
 
   await app.button('Edit harbor').click();
   await app.field('Word').fill('harbour');
@@ -31,6 +32,8 @@ test('acceptance 12: an edit reaches the other device within a minute', async ({
   // Nothing touches the other device but time: 40 seconds here, and at most 15 in the check.
   await other.page.clock.fastForward('00:40');
   await expect(other.words).toHaveText(['harbour']);
+  await expect(other.field('Word')).toHaveValue('isla');
+  await expect(other.field('Word')).toBeFocused();
 });
 
 test('sync runs on reconnect and on foreground', { tag: '@once' }, async ({ app, page }) => {

@@ -19,6 +19,7 @@ function Lookup({ word, languageTag }: Props): ReactElement {
   const { db } = useScope();
   const lookup = useAction("Couldn't load definitions. Try again.");
   const [result, setResult] = useState<DefinitionsResult | null>(null);
+  const open = result?.state === 'loaded';
 
   const look = (): Promise<boolean> =>
     lookup.run(async () => {
@@ -35,7 +36,9 @@ function Lookup({ word, languageTag }: Props): ReactElement {
         label="Definition"
         icon={BookOpen}
         busy={lookup.busy}
-        onPress={look}
+        aria-expanded={open}
+        // Closing gives the whiteboard its room back.
+        onPress={open ? () => setResult(null) : look}
         style={styles.button}
       />
       <Notice kind="error" message={lookup.error} />
