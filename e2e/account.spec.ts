@@ -214,7 +214,8 @@ test('the rail signs out, even while the server hangs', { tag: '@once' }, async 
 
   await page.route('**/sync/**', () => undefined);
   await app.button('Sign out').click();
-  await Promise.all([page.waitForRequest('**/sync/**'), app.button('Yes, sign out').click()]);
+  await app.button('Yes, sign out').click();
+  await expect(app.button('Yes, sign out')).toHaveAttribute('aria-busy', 'true');
   await page.clock.fastForward('00:10');
   await app.button('Use offline').click();
   await expect(app.text(EMPTY)).toBeVisible();
