@@ -14,6 +14,7 @@ type WebProps = {
   'aria-describedby'?: string;
   'aria-invalid'?: boolean;
   'aria-level'?: number;
+  'aria-pressed'?: boolean;
 };
 
 export function webProps(props: WebProps): object {

@@ -62,6 +62,16 @@ export const screenTable: { [Name in keyof Routes]?: ScreenEntry<Name> } = {
   },
 
   // Study, games and results
+  Activities: {
+    component: later(async () => (await import('../screens/activities')).ActivitiesScreen),
+    path: 'lists/:listId/activities/:profileId',
+    title: 'Activities',
+  },
+  Game: {
+    component: later(async () => (await import('../screens/activities')).GameScreen),
+    path: 'lists/:listId/activities/:profileId/:kind',
+    title: 'Activities',
+  },
   Study: {
     component: later(async () => (await import('../screens/study/StudyScreen')).StudyScreen),
     path: 'lists/:listId/study',

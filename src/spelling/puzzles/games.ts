@@ -22,7 +22,8 @@ export type Selection = {
   unavailable: string | null;
 };
 
-export type Round = { wordCount: number; puzzles: Puzzle[] };
+/** A round's puzzles are made when first asked for, so that a long list starts as quickly as a short one. */
+export type Round = { wordCount: number; puzzles(): Puzzle[] };
 export type Game = Omit<Selection, 'playable'> & { rounds: Round[] };
 
 export function selectWords(
@@ -56,14 +57,16 @@ export function createGame(
   const texts = words.map((word) => word.text);
   const setting = {
     languageTag,
-    random: seededRandom(seed),
     spellings: new Set(texts.map((text) => folded(text, languageTag))),
     alphabet: alphabetOf(texts, languageTag),
   };
   const { roundSize, makeRound } = RULES[kind];
-  const rounds = inRounds(shuffled(playable, setting.random), roundSize).map((round) => ({
-    wordCount: round.length,
-    puzzles: makeRound(round, setting),
-  }));
+  const rounds = inRounds(shuffled(playable, seededRandom(seed)), roundSize).map((round, index): Round => {
+    let made: Puzzle[] | undefined;
+    return {
+      wordCount: round.length,
+      puzzles: () => (made ??= makeRound(round, { ...setting, random: seededRandom(seed + index + 1) })),
+    };
+  });
   return { ...selection, rounds };
 }

@@ -1,5 +1,5 @@
 import { shuffled, type Random } from '../random';
-import { AXES, lineBetween, stepFrom } from './grid';
+import { AXES, lineBetween, stepFrom, type Step } from './grid';
 import { plainLetters } from './pieces';
 import type { HiddenWord, PuzzleWord, Rules, SearchPuzzle, Setting } from './puzzle';
 import { LONGEST_RUDE_WORD, rudeness } from './rudeWords';
@@ -13,6 +13,7 @@ const EMPTY = ' ';
 /** For young readers no word runs backwards. */
 const DIRECTIONS = AXES.slice(0, 3);
 
+type Ends = [first: number, last: number];
 type Entry = Omit<HiddenWord, 'path'>;
 type Layout = Pick<SearchPuzzle, 'cells' | 'words'>;
 
@@ -20,17 +21,25 @@ function write(cells: string[], { letters, path }: HiddenWord): void {
   path.forEach((cell, at) => (cells[cell] = letters[at] ?? EMPTY));
 }
 
-/** Whether `letter` in this empty cell would complete an obscenity along any axis but `except`. */
-function wouldBeRude(cells: string[], size: number, cell: number, letter: string, except = -1): boolean {
-  return AXES.some((axis, index) => {
-    if (index === except) return false;
-    let [before, after] = ['', ''];
-    for (let times = 1; times < LONGEST_RUDE_WORD; times += 1) {
-      before = (cells[stepFrom(cell, axis, -times, size) ?? -1] ?? '') + before;
-      after += cells[stepFrom(cell, axis, times, size) ?? -1] ?? '';
-    }
-    return rudeness(before + letter + after) > rudeness(before + EMPTY + after);
-  });
+/** Whether `text`, written from `first` to `last` along the axis, would make an obscenity with its neighbours. */
+function runsIntoRudeWord(
+  cells: string[],
+  size: number,
+  axis: Step,
+  [first, last]: Ends,
+  text: string,
+): boolean {
+  let [before, after] = ['', ''];
+  for (let times = 1; times < LONGEST_RUDE_WORD; times += 1) {
+    before = (cells[stepFrom(first, axis, -times, size) ?? -1] ?? '') + before;
+    after += cells[stepFrom(last, axis, times, size) ?? -1] ?? '';
+  }
+  const together = rudeness(before + text + after);
+  return together > 0 && together > rudeness([before, text, after].join(EMPTY));
+}
+
+function wouldBeRude(cells: string[], size: number, cell: number, letter: string): boolean {
+  return AXES.some((axis) => runsIntoRudeWord(cells, size, axis, [cell, cell], letter));
 }
 
 function findPlace({ letters }: Entry, cells: string[], size: number, random: Random): number[] | null {
@@ -41,12 +50,12 @@ function findPlace({ letters }: Entry, cells: string[], size: number, random: Ra
     const step = DIRECTIONS[direction]!;
     const room = (moves: number): number => random(size - moves * (letters.length - 1));
     const start = room(step[0]) * size + room(step[1]);
-    const path = lineBetween(start, stepFrom(start, step, letters.length - 1, size)!, size);
+    const ends: Ends = [start, stepFrom(start, step, letters.length - 1, size)!];
+    if (runsIntoRudeWord(cells, size, step, ends, letters.join(''))) continue;
+    const path = lineBetween(...ends, size);
     const fits = letters.every((letter, at) => {
       const cell = path[at]!;
-      return cells[cell] === EMPTY
-        ? !wouldBeRude(cells, size, cell, letter, direction)
-        : cells[cell] === letter;
+      return cells[cell] === EMPTY ? !wouldBeRude(cells, size, cell, letter) : cells[cell] === letter;
     });
     // A word wholly inside another would not show up when it is found.
     if (fits && path.some((cell) => cells[cell] === EMPTY)) return path;

@@ -1,0 +1,66 @@
+import Check from 'lucide-react-native/icons/check';
+import Eye from 'lucide-react-native/icons/eye';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Row';
+import { useAnnouncement } from '../../lib/announce';
+import { colours, radius, space, TOUCH_TARGET } from '../../lib/theme';
+
+export const VERDICTS = {
+  right: { fill: colours.right, icon: Check },
+  wrong: { fill: colours.wrong, icon: X },
+  shown: { fill: colours.warningTint, icon: Eye },
+  looking: { fill: colours.accentTint, icon: Search },
+};
+
+/** `word` follows the message, in the spelling face. */
+export type Feedback = { verdict: keyof typeof VERDICTS; message: string; word?: string };
+
+type Props = { feedback: Feedback | null; languageTag: string; onNext?(): void };
+
+/** It is on the screen even while empty, because a live region must exist before it can be heard. */
+export function FeedbackBar({ feedback, languageTag, onNext }: Props): ReactElement {
+  const next = useRef<View>(null);
+  const finished = onNext !== undefined;
+  useEffect(() => next.current?.focus(), [finished]);
+  useAnnouncement(feedback && `${feedback.message} ${feedback.word ?? ''}`);
+  const look = feedback && VERDICTS[feedback.verdict];
+  return (
+    <Row wrap style={styles.bar}>
+      <Row role="status" aria-live="polite" style={look && [styles.note, { backgroundColor: look.fill }]}>
+        {look && <look.icon size={22} color={colours.text} strokeWidth={2.6} />}
+        {feedback && (
+          <AppText testID="game-feedback" variant="strong" style={styles.message}>
+            {feedback.message}
+            {feedback.word !== undefined && (
+              <AppText variant="word" languageTag={languageTag}>
+                {` ${feedback.word}`}
+              </AppText>
+            )}
+          </AppText>
+        )}
+      </Row>
+      {onNext && <Button ref={next} label="Next" onPress={onNext} style={styles.next} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { alignItems: 'stretch' },
+  note: {
+    flexGrow: 4,
+    flexShrink: 1,
+    flexBasis: 280,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.m,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+  },
+  message: { flex: 1, lineHeight: 30 },
+  next: { flexGrow: 1, flexBasis: 120 },
+});

@@ -1,0 +1,81 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Tappable } from '../../components/Tappable';
+import { colours, space } from '../../lib/theme';
+import { clueFor } from '../../spelling/puzzles/hideWord';
+import type { LetterPuzzle } from '../../spelling/puzzles/puzzle';
+import { useMeasuredWidth } from './useMeasuredWidth';
+
+type Props = {
+  puzzle: LetterPuzzle;
+  texts: readonly (string | null)[];
+  languageTag: string;
+  onTakeBack?(slot: number): void;
+};
+
+const GAP = 3;
+const NARROWEST = 19;
+const WIDEST = 52;
+
+/** The word with its gaps, on one line where it can be, and its phrase as a clue. */
+export function LetterSlots({ puzzle, texts, languageTag, onTakeBack }: Props): ReactElement {
+  const { pattern, word } = puzzle;
+  const [width, onLayout] = useMeasuredWidth();
+  const clue = useMemo(() => clueFor(word, languageTag), [word, languageTag]);
+  const minWidth = Math.min(Math.max(Math.floor(width / pattern.length) - GAP, NARROWEST), WIDEST);
+  const type = { fontSize: Math.min(minWidth + 1, 36) };
+  const parts = pattern.map((fixed, at) => {
+    const slot = pattern.slice(0, at).filter((part) => part === null).length;
+    return fixed === null ? { slot, text: texts[slot] ?? null } : { slot: null, text: fixed };
+  });
+
+  return (
+    <View style={styles.stack}>
+      <View
+        testID="letter-slots"
+        role="group"
+        aria-label={parts.map(({ text }) => text ?? 'gap').join(', ')}
+        onLayout={onLayout}
+        style={styles.word}
+      >
+        {parts.map(({ slot, text }, at) => {
+          const letter = (
+            <AppText
+              variant="bigWord"
+              tone={slot === null ? 'text' : 'accentText'}
+              centred
+              languageTag={languageTag}
+              style={type}
+            >
+              {text}
+            </AppText>
+          );
+          const look = [styles.place, text !== '\u200c' && { minWidth }, slot !== null && styles.gap];
+          return slot !== null && text !== null && onTakeBack ? (
+            <Tappable key={at} aria-label={`Take back ${text}`} onPress={() => onTakeBack(slot)} style={look}>
+              {letter}
+            </Tappable>
+          ) : (
+            <View key={at} accessible accessibilityHint={text === null ? 'Gap' : undefined} style={look}>
+              {letter}
+            </View>
+          );
+        })}
+      </View>
+      {clue !== null && (
+        <AppText variant="word" tone="secondary" centred languageTag={languageTag}>
+          {clue}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: space.m },
+  word: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: GAP },
+  place: { minHeight: 56, justifyContent: 'center', borderBottomWidth: 3, borderColor: 'transparent' },
+  gap: { borderColor: colours.accent, backgroundColor: colours.field },
+});

@@ -1,0 +1,93 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { WorkingScreen } from '../../components/WorkingScreen';
+import { useIsWide } from '../../lib/layout';
+import { ACTIVITY_NAMES } from '../../spelling/activityNames';
+import type { ActivityKind } from '../../spelling/model';
+import type { LeftOut } from '../../spelling/puzzles/games';
+import { ACTIVITY_LOOKS } from './activityLooks';
+import { FeedbackBar, type Feedback } from './FeedbackBar';
+import { GameLeaveGuard } from './GameLeaveGuard';
+import { LeftOutWords } from './LeftOutWords';
+import { Opening } from './Opening';
+
+/** A puzzle's place in its game. */
+export type Turn = {
+  kind: ActivityKind;
+  languageTag: string;
+  subtitle: string;
+  /** The outcomes of the round's earlier words. */
+  before: readonly boolean[];
+  /** How many words the round has. */
+  total: number;
+  /** Whether an earlier puzzle of the game has been played. */
+  started: boolean;
+  leftOut: readonly LeftOut[];
+  onBack(): void;
+  onNext(outcomes: boolean[]): void;
+};
+
+type Props = {
+  turn: Turn;
+  /** One for each of this puzzle's words that is settled. */
+  outcomes: boolean[];
+  finished: boolean;
+  feedback: Feedback | null;
+  notices?: ReactNode;
+  actions: ReactNode;
+  children: ReactNode;
+};
+
+/** What every puzzle has around it: progress, an instruction, feedback and the way on. */
+export function PuzzleFrame({
+  turn,
+  outcomes,
+  finished,
+  feedback,
+  notices,
+  actions,
+  children,
+}: Props): ReactElement {
+  const wide = useIsWide();
+  const { instruction } = ACTIVITY_LOOKS[turn.kind];
+  const all = [...turn.before, ...outcomes];
+  return (
+    <WorkingScreen
+      title={ACTIVITY_NAMES[turn.kind]}
+      subtitle={turn.subtitle}
+      onBack={turn.onBack}
+      current={finished ? all.length : all.length + 1}
+      done={all.length}
+      total={turn.total}
+      outcomes={all}
+      notices={notices}
+      actions={
+        <>
+          <Opening announcement={instruction} style={styles.instruction}>
+            <AppText variant={wide ? 'strong' : 'label'} centred={!wide}>
+              {instruction}
+            </AppText>
+          </Opening>
+          {actions}
+        </>
+      }
+      footer={
+        <>
+          <GameLeaveGuard unsaved={turn.started || outcomes.length > 0} />
+          <FeedbackBar
+            feedback={feedback}
+            languageTag={turn.languageTag}
+            onNext={finished ? () => turn.onNext(outcomes) : undefined}
+          />
+        </>
+      }
+    >
+      {children}
+      <LeftOutWords groups={turn.leftOut} />
+    </WorkingScreen>
+  );
+}
+
+const styles = StyleSheet.create({ instruction: { width: '100%' } });

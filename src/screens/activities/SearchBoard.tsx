@@ -1,0 +1,137 @@
+import Circle from 'lucide-react-native/icons/circle';
+import Eye from 'lucide-react-native/icons/eye';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Row';
+import { useIsWide } from '../../lib/layout';
+import { colours, radius, space, TOUCH_TARGET } from '../../lib/theme';
+import type { SearchPuzzle } from '../../spelling/puzzles/puzzle';
+import { NEW_SEARCH, showWord, tapCell, type Search } from '../../spelling/puzzles/searching';
+import { VERDICTS, type Feedback } from './FeedbackBar';
+import { LetterGrid } from './LetterGrid';
+import { PuzzleFrame, type Turn } from './PuzzleFrame';
+import { Reading } from './Reading';
+import { useMeasuredWidth } from './useMeasuredWidth';
+
+type Props = { puzzle: SearchPuzzle; turn: Turn };
+
+const LARGEST_CELL = 60;
+const ZOOMED_CELL = 48;
+/** The header, the feedback and the card's padding in a wide window. */
+const HEIGHT_AROUND_GRID = 230;
+const LEAST_GRID_HEIGHT = 300;
+
+function feedbackOn({ cells }: SearchPuzzle, { settled, picked, last }: Search): Feedback | null {
+  const latest = settled[settled.length - 1];
+  if (last === 'settled' && latest) {
+    const word = latest.word.text;
+    return latest.found
+      ? { verdict: 'right', message: 'You found', word }
+      : { verdict: 'shown', message: 'Here is', word };
+  }
+  if (last === null) return null;
+  const word = `${picked.map((cell) => cells[cell]).join('')}…`;
+  return {
+    verdict: 'looking',
+    message: last === 'missed' ? 'Not a match. Starting at' : 'Starting at',
+    word,
+  };
+}
+
+export function SearchBoard({ puzzle, turn }: Props): ReactElement {
+  const { languageTag } = turn;
+  const [search, setSearch] = useState(NEW_SEARCH);
+  const [zoomWanted, setZoomWanted] = useState(false);
+  const [width, onLayout] = useMeasuredWidth();
+  const wide = useIsWide();
+  const height = Math.max(useWindowDimensions().height - HEIGHT_AROUND_GRID, LEAST_GRID_HEIGHT);
+
+  // The whole grid is shown first, for searching. Zooming makes its cells large enough for any finger.
+  const fitted = Math.min(Math.floor(Math.min(width, height) / puzzle.size), LARGEST_CELL);
+  const canZoom = fitted < TOUCH_TARGET;
+  const zoomed = canZoom && zoomWanted;
+  const finished = search.settled.length === puzzle.words.length;
+
+  function showOne(): void {
+    setSearch(showWord(puzzle, search));
+    setZoomWanted(false);
+  }
+
+  return (
+    <PuzzleFrame
+      turn={turn}
+      outcomes={search.settled.map(({ found }) => found)}
+      finished={finished}
+      feedback={feedbackOn(puzzle, search)}
+      actions={
+        <>
+          <Reading
+            languageTag={languageTag}
+            role="list"
+            aria-label="Words to find"
+            style={[styles.words, !wide && styles.flowing]}
+          >
+            {puzzle.words.map((word, index) => {
+              const entry = search.settled.find((other) => other.word === word);
+              const look = entry && VERDICTS[entry.found ? 'right' : 'shown'];
+              const Icon = look?.icon ?? Circle;
+              return (
+                <Row
+                  key={index}
+                  role="listitem"
+                  accessible
+                  aria-label={entry ? `${word.text}, ${entry.found ? 'found' : 'shown'}` : word.text}
+                  style={[styles.chip, { backgroundColor: look?.fill }]}
+                >
+                  <Icon size={14} color={look ? colours.text : colours.disabled} strokeWidth={3} />
+                  <AppText variant="word" languageTag={languageTag} style={styles.word}>
+                    {word.text}
+                  </AppText>
+                </Row>
+              );
+            })}
+          </Reading>
+          {canZoom && (
+            <Button
+              variant="secondary"
+              icon={zoomed ? ZoomOut : ZoomIn}
+              label={zoomed ? 'Smaller' : 'Bigger'}
+              onPress={() => setZoomWanted(!zoomed)}
+            />
+          )}
+          <Button variant="secondary" icon={Eye} label="Show me" disabled={finished} onPress={showOne} />
+        </>
+      }
+    >
+      <Reading
+        languageTag={languageTag}
+        onLayout={onLayout}
+        style={[styles.stage, !wide && styles.edgeToEdge]}
+      >
+        {width > 0 && (
+          <LetterGrid
+            puzzle={puzzle}
+            search={search}
+            cellSize={zoomed ? ZOOMED_CELL : fitted}
+            languageTag={languageTag}
+            onTap={(cell) => setSearch(tapCell(puzzle, search, cell))}
+          />
+        )}
+      </Reading>
+    </PuzzleFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { width: '100%', gap: 2 },
+  flowing: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  chip: { maxWidth: '100%', gap: space.xs, paddingHorizontal: space.xs, borderRadius: radius.control },
+  word: { flexShrink: 1, fontSize: 18, lineHeight: 28 },
+  stage: { flexGrow: 1, justifyContent: 'center' },
+  edgeToEdge: { marginHorizontal: -space.m },
+});
