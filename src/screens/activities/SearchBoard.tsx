@@ -110,6 +110,7 @@ export function SearchBoard({ puzzle, turn }: Props): ReactElement {
     >
       <Reading
         languageTag={languageTag}
+        testID="grid-stage"
         onLayout={onLayout}
         style={[styles.stage, !wide && styles.edgeToEdge]}
       >

@@ -68,7 +68,7 @@ export function TileBoard({ puzzle, turn }: Props): ReactElement {
       actions={
         <>
           {spoken && narrator.canSay(spoken) && (
-            <Button variant="secondary" icon={Volume} label="Listen" onPress={() => say(spoken)} />
+            <Button variant="secondary" icon={Volume} label="Hear it" onPress={() => say(spoken)} />
           )}
           <Button
             variant="secondary"
