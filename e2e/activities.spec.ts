@@ -196,3 +196,25 @@ test('a game can be played by keyboard alone, and played again @once', async ({ 
   await app.button('Play again').click();
   await expect(tiles(app)).toHaveText(['n', 'o']);
 });
+
+test('Back leads to the chooser and then the list, and still works after a reload @once', async ({
+  app,
+  page,
+}) => {
+  await openActivities(app, WORDS);
+  await app.button('Missing letter').click();
+  await expect(tiles(app)).toHaveCount(6);
+  await app.button('Back').click();
+  await expect(app.button('Matching')).toBeVisible();
+  await app.button('Back').click();
+  await expect(app.words).toHaveText(WORDS);
+
+  await app.button('Activities').click();
+  await app.chooseProfile('Ana');
+  await app.button('Alphabetize').click();
+  await expect(tiles(app)).toHaveCount(3);
+  await page.reload();
+  await expect(tiles(app)).toHaveCount(3);
+  await app.button('Back').click();
+  await expect(app.button('Matching')).toBeVisible();
+});

@@ -35,14 +35,12 @@ export function FeedbackBar({ feedback, languageTag, onNext }: Props): ReactElem
       <Row role="status" aria-live="polite" style={look && [styles.note, { backgroundColor: look.fill }]}>
         {look && <look.icon size={22} color={colours.text} strokeWidth={2.6} />}
         {feedback && (
-          <AppText testID="game-feedback" variant="strong" style={styles.message}>
-            {feedback.message}
-            {feedback.word !== undefined && (
-              <AppText variant="word" languageTag={languageTag}>
-                {` ${feedback.word}`}
-              </AppText>
-            )}
-          </AppText>
+          <Row wrap testID="game-feedback" style={styles.message}>
+            <AppText variant="strong" style={styles.part}>{`${feedback.message} `}</AppText>
+            <AppText variant="word" languageTag={languageTag} style={styles.part}>
+              {feedback.word}
+            </AppText>
+          </Row>
         )}
       </Row>
       {onNext && <Button ref={next} label="Next" onPress={onNext} style={styles.next} />}
@@ -61,6 +59,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.control,
   },
-  message: { flex: 1, lineHeight: 30 },
+  message: { flex: 1, alignItems: 'baseline', columnGap: space.xs, rowGap: 0 },
+  part: { maxWidth: '100%' },
   next: { flexGrow: 1, flexBasis: 120 },
 });

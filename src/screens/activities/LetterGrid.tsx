@@ -42,9 +42,9 @@ export function LetterGrid({ puzzle, search, cellSize, languageTag, onTap }: Pro
     })),
     { path: search.picked, colour: colours.accentLine },
   ];
-  // A letter of Devanagari or Thai can be several characters wide.
-  const scale = cells.some((letter) => letter.length > 2) ? 0.5 : 0.75;
-  const type = { fontSize: Math.min(cellSize * scale, 30), lineHeight: cellSize };
+  // Small cells give more of their room to the letter. One of Devanagari or Thai can be several characters wide.
+  const share = cells.some((letter) => letter.length > 2) ? 0.5 : 0.75;
+  const type = { fontSize: Math.min(cellSize * share, 8 + cellSize * 0.4), lineHeight: cellSize };
 
   return (
     <ScrollView horizontal persistentScrollbar style={styles.scroller} contentContainerStyle={styles.centred}>

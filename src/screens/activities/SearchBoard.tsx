@@ -12,6 +12,7 @@ import { useIsWide } from '../../lib/layout';
 import { colours, radius, space, TOUCH_TARGET } from '../../lib/theme';
 import type { SearchPuzzle } from '../../spelling/puzzles/puzzle';
 import { NEW_SEARCH, showWord, tapCell, type Search } from '../../spelling/puzzles/searching';
+import { counted } from '../../spelling/wording';
 import { VERDICTS, type Feedback } from './FeedbackBar';
 import { LetterGrid } from './LetterGrid';
 import { PuzzleFrame, type Turn } from './PuzzleFrame';
@@ -26,7 +27,7 @@ const ZOOMED_CELL = 48;
 const HEIGHT_AROUND_GRID = 230;
 const LEAST_GRID_HEIGHT = 300;
 
-function feedbackOn({ cells }: SearchPuzzle, { settled, picked, last }: Search): Feedback | null {
+function feedbackOn({ cells, words }: SearchPuzzle, { settled, picked, last }: Search): Feedback {
   const latest = settled[settled.length - 1];
   if (last === 'settled' && latest) {
     const word = latest.word.text;
@@ -34,7 +35,8 @@ function feedbackOn({ cells }: SearchPuzzle, { settled, picked, last }: Search):
       ? { verdict: 'right', message: 'You found', word }
       : { verdict: 'shown', message: 'Here is', word };
   }
-  if (last === null) return null;
+  if (last === null)
+    return { verdict: 'looking', message: `${counted(words.length - settled.length, 'word')} to find` };
   const word = `${picked.map((cell) => cells[cell]).join('')}…`;
   return {
     verdict: 'looking',
@@ -112,7 +114,7 @@ export function SearchBoard({ puzzle, turn }: Props): ReactElement {
         languageTag={languageTag}
         testID="grid-stage"
         onLayout={onLayout}
-        style={[styles.stage, !wide && styles.edgeToEdge]}
+        style={!wide && styles.edgeToEdge}
       >
         {width > 0 && (
           <LetterGrid
@@ -133,6 +135,5 @@ const styles = StyleSheet.create({
   flowing: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   chip: { maxWidth: '100%', gap: space.xs, paddingHorizontal: space.xs, borderRadius: radius.control },
   word: { flexShrink: 1, fontSize: 18, lineHeight: 28 },
-  stage: { flexGrow: 1, justifyContent: 'center' },
   edgeToEdge: { marginHorizontal: -space.m },
 });

@@ -82,6 +82,20 @@ export function TileBoard({ puzzle, turn }: Props): ReactElement {
     >
       <Reading languageTag={languageTag} style={styles.board}>
         {puzzle.type === 'letters' && <LetterSlots {...answer} puzzle={puzzle} />}
+        {puzzle.type === 'sentence' && (
+          <AppText testID="sentence" variant="word" centred languageTag={languageTag} style={styles.sentence}>
+            {ending ? puzzle.phrase : puzzle.clue}
+          </AppText>
+        )}
+        {!ending && (
+          <TileBank
+            tiles={puzzle.tiles}
+            used={slots.used}
+            kind={puzzle.type}
+            languageTag={languageTag}
+            onTap={slots.toggle}
+          />
+        )}
         {puzzle.type === 'order' && (
           <WordSlots
             {...answer}
@@ -89,27 +103,8 @@ export function TileBoard({ puzzle, turn }: Props): ReactElement {
             outcomes={ending?.gaveUp ? undefined : ending?.outcomes}
           />
         )}
-        {puzzle.type === 'sentence' && (
-          <AppText testID="sentence" variant="word" centred languageTag={languageTag} style={styles.sentence}>
-            {ending ? puzzle.phrase : puzzle.clue}
-          </AppText>
-        )}
         {!ending && (
-          <>
-            <TileBank
-              tiles={puzzle.tiles}
-              used={slots.used}
-              kind={puzzle.type}
-              languageTag={languageTag}
-              onTap={slots.toggle}
-            />
-            <Button
-              label="Check"
-              disabled={slots.texts.includes(null)}
-              onPress={check}
-              style={styles.check}
-            />
-          </>
+          <Button label="Check" disabled={slots.texts.includes(null)} onPress={check} style={styles.check} />
         )}
       </Reading>
     </PuzzleFrame>
