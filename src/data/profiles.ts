@@ -3,6 +3,8 @@ import type { StudentProfile } from '../spelling/model';
 import type { Scope } from './database';
 import { deleteRows, findRow, newRow, saveRows, selectRows } from './rows';
 
+export const PROFILE_GONE = 'This profile has been deleted';
+
 export type ProfileDetails = Pick<StudentProfile, 'name' | 'colour'>;
 
 export function readProfiles({ db, ownerId }: Scope): Promise<StudentProfile[]> {
@@ -25,7 +27,7 @@ export function createProfile(scope: Scope, details: ProfileDetails): Promise<st
 export function updateProfile(scope: Scope, id: string, details: ProfileDetails): Promise<void> {
   return scope.db.write(async (tx) => {
     const profile = await findRow(scope, tx, 'profiles', id);
-    if (!profile) throw new RuleError('This profile has been deleted');
+    if (!profile) throw new RuleError(PROFILE_GONE);
     await saveRows(scope, tx, 'profiles', [{ ...profile, ...details }]);
   });
 }

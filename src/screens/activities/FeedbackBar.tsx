@@ -2,11 +2,10 @@ import Check from 'lucide-react-native/icons/check';
 import Eye from 'lucide-react-native/icons/eye';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { useAnnouncement } from '../../lib/announce';
 import { colours, radius, space, TOUCH_TARGET } from '../../lib/theme';
@@ -21,18 +20,19 @@ export const VERDICTS = {
 /** `word` follows the message, in the spelling face. */
 export type Feedback = { verdict: keyof typeof VERDICTS; message: string; word?: string };
 
-type Props = { feedback: Feedback | null; languageTag: string; onNext?(): void };
+type Props = { feedback: Feedback | null; languageTag: string; children?: ReactNode };
 
 /** It is on the screen even while empty, because a live region must exist before it can be heard. */
-export function FeedbackBar({ feedback, languageTag, onNext }: Props): ReactElement {
-  const next = useRef<View>(null);
-  const finished = onNext !== undefined;
-  useEffect(() => next.current?.focus(), [finished]);
+export function FeedbackBar({ feedback, languageTag, children }: Props): ReactElement {
   useAnnouncement(feedback && `${feedback.message} ${feedback.word ?? ''}`);
   const look = feedback && VERDICTS[feedback.verdict];
   return (
     <Row wrap style={styles.bar}>
-      <Row role="status" aria-live="polite" style={look && [styles.note, { backgroundColor: look.fill }]}>
+      <Row
+        role="status"
+        aria-live="polite"
+        style={look ? [styles.note, { backgroundColor: look.fill }] : styles.silent}
+      >
         {look && <look.icon size={22} color={colours.text} strokeWidth={2.6} />}
         {feedback && (
           <Row wrap testID="game-feedback" style={styles.message}>
@@ -43,13 +43,14 @@ export function FeedbackBar({ feedback, languageTag, onNext }: Props): ReactElem
           </Row>
         )}
       </Row>
-      {onNext && <Button ref={next} label="Next" onPress={onNext} style={styles.next} />}
+      {children}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { alignItems: 'stretch' },
+  bar: { alignItems: 'stretch', justifyContent: 'flex-end' },
+  silent: { position: 'absolute' },
   note: {
     flexGrow: 4,
     flexShrink: 1,
@@ -61,5 +62,4 @@ const styles = StyleSheet.create({
   },
   message: { flex: 1, alignItems: 'baseline', columnGap: space.xs, rowGap: 0 },
   part: { maxWidth: '100%' },
-  next: { flexGrow: 1, flexBasis: 120 },
 });

@@ -10,7 +10,7 @@ import { ActivitiesScreen, GameScreen } from '.';
 
 const patiently = { timeout: 20_000 };
 const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }, patiently));
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }, patiently));
 const entries = (...texts: string[]) => texts.map((text) => ({ text, gradeLevel: 1 }));
 
 async function start(game: string) {

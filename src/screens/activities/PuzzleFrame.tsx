@@ -12,6 +12,7 @@ import { FeedbackBar, type Feedback } from './FeedbackBar';
 import { GameLeaveGuard } from './GameLeaveGuard';
 import { LeftOutWords } from './LeftOutWords';
 import { Opening } from './Opening';
+import { CheckButton, NextButton } from './StepButtons';
 
 /** A puzzle's place in its game. */
 export type Turn = {
@@ -35,6 +36,8 @@ type Props = {
   outcomes: boolean[];
   finished: boolean;
   feedback: Feedback | null;
+  /** For a puzzle that is marked when the student asks. */
+  check?: { ready: boolean; onPress(): void };
   notices?: ReactNode;
   actions: ReactNode;
   children: ReactNode;
@@ -46,6 +49,7 @@ export function PuzzleFrame({
   outcomes,
   finished,
   feedback,
+  check,
   notices,
   actions,
   children,
@@ -76,11 +80,13 @@ export function PuzzleFrame({
       footer={
         <>
           <GameLeaveGuard unsaved={turn.started || outcomes.length > 0} />
-          <FeedbackBar
-            feedback={feedback}
-            languageTag={turn.languageTag}
-            onNext={finished ? () => turn.onNext(outcomes) : undefined}
-          />
+          <FeedbackBar feedback={feedback} languageTag={turn.languageTag}>
+            {finished ? (
+              <NextButton onPress={() => turn.onNext(outcomes)} />
+            ) : (
+              check && <CheckButton {...check} />
+            )}
+          </FeedbackBar>
         </>
       }
     >

@@ -62,6 +62,7 @@ export function TileBoard({ puzzle, turn }: Props): ReactElement {
       outcomes={ending?.outcomes ?? []}
       finished={ending !== null}
       feedback={ending && feedbackOn(puzzle, ending)}
+      check={{ ready: !slots.texts.includes(null), onPress: check }}
       notices={
         spoken && !narrator.canSay(spoken) && <NoVoiceBanner narrator={narrator} languageTag={languageTag} />
       }
@@ -103,9 +104,6 @@ export function TileBoard({ puzzle, turn }: Props): ReactElement {
             outcomes={ending?.gaveUp ? undefined : ending?.outcomes}
           />
         )}
-        {!ending && (
-          <Button label="Check" disabled={slots.texts.includes(null)} onPress={check} style={styles.check} />
-        )}
       </Reading>
     </PuzzleFrame>
   );
@@ -114,5 +112,4 @@ export function TileBoard({ puzzle, turn }: Props): ReactElement {
 const styles = StyleSheet.create({
   board: { flexGrow: 1, justifyContent: 'center', gap: space.xl },
   sentence: { fontSize: 24, lineHeight: 38 },
-  check: { alignSelf: 'center', width: 240 },
 });

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Loaded } from '../../components/Loaded';
 import { MascotSays } from '../../components/MascotSays';
+import { PROFILE_GONE } from '../../data/profiles';
 import type { SpellingList, StudentProfile, Word } from '../../spelling/model';
 import { useList, useProfiles, useWords } from '../../store/reads';
 
@@ -20,7 +21,7 @@ export function WithPlayer({ listId, profileId, children }: Props): ReactElement
         const profile = profiles.find(({ id }) => id === profileId);
         if (profile) return children({ list, words, profile });
         return (
-          <MascotSays title="This profile has been deleted">
+          <MascotSays title={PROFILE_GONE}>
             <Button variant="secondary" label="Go back" onPress={navigation.goBack} />
           </MascotSays>
         );
