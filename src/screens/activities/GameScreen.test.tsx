@@ -9,8 +9,10 @@ import { addWords } from '../../data/words';
 import { ActivitiesScreen, GameScreen } from '.';
 
 const patiently = { timeout: 20_000 };
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }, patiently));
+async function press(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name, disabled: false }, patiently);
+  await act(async () => fireEvent.press(button));
+}
 const entries = (...texts: string[]) => texts.map((text) => ({ text, gradeLevel: 1 }));
 
 async function start(game: string) {
