@@ -1,5 +1,4 @@
 import type { SelectQueryBuilder } from 'kysely';
-import { setImmediate } from 'node:timers/promises';
 
 import { DAY, LIMITS } from '../src/spelling/limits';
 import { withLedger, type Ledger } from './accounts/ledger';
@@ -95,9 +94,8 @@ export async function purge(context: Context): Promise<void> {
     .union(expiredFiles(store, cutoff).select('accountId'))
     .execute();
   for (const { accountId } of accounts) {
-    // SQLite's calls never yield, so requests get a turn between batches.
-    do await setImmediate();
-    while (await withLedger(context, accountId, (ledger) => purgeAccount(ledger, cutoff)));
+    let more = true;
+    while (more) more = await withLedger(context, accountId, (ledger) => purgeAccount(ledger, cutoff));
   }
   await store
     .deleteFrom('pastMarks')

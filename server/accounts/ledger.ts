@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 
 import type { Context, Quotas } from '../context';
 import { MEGABYTE } from '../errors';
@@ -38,6 +39,9 @@ export function withLedger<Result>(
   work: (ledger: Ledger) => Promise<Result>,
 ): Promise<Result> {
   return store.transaction().execute(async (tx) => {
+    // SQLite's calls never yield, and Node accepts one connection for each turn of its loop. Without a turn
+    // for every transaction, devices that are already connected would starve new ones in a rush.
+    await setImmediate();
     const account = tx.updateTable('accounts').where('id', '=', accountId);
     // An update that changes nothing is the one way to lock that both engines have.
     const before: Totals = await account
