@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { purge } from '../server/purge';
-import { ApiError } from '../src/api/http';
+import { ApiError } from '../src/api/apiError';
 import { tidyDevice } from '../src/data/housekeeping';
 import { createList, deleteList, updateList } from '../src/data/lists';
 import { readMedia, saveMedia } from '../src/data/media';

@@ -1,28 +1,7 @@
 import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import * as z from 'zod/mini';
 
-import { RuleError } from '../spelling/fields';
-
-/**
- * `unreachable`: no answer came. `unauthorized`: the token is no longer good. `refused`: the server said no,
- * and why. `faulty`: the server, or something in front of it, went wrong.
- */
-export type FailureKind = 'unreachable' | 'unauthorized' | 'refused' | 'faulty';
-
-/** Every failed call rejects with one of these. Its message is written for the user. */
-export class ApiError extends RuleError {
-  /** Whether the same call may work later. */
-  readonly retry: boolean;
-
-  constructor(
-    readonly kind: FailureKind,
-    message: string,
-    readonly status: number | null = null,
-  ) {
-    super(message);
-    this.retry = kind === 'unreachable' || kind === 'faulty' || status === 429;
-  }
-}
+import { ApiError, serverFault } from './apiError';
 
 export type Connection = {
   /** Empty for the page's own origin. */
@@ -41,10 +20,6 @@ export type Http = {
 
 const TIMEOUT_MS = 30_000;
 const refusalSchema = z.object({ message: z.string() });
-
-export function serverFault(status: number | null = null): ApiError {
-  return new ApiError('faulty', 'The server had a problem. Try again in a moment.', status);
-}
 
 export function createHttp({ baseUrl, token, onUnauthorized }: Connection): Http {
   const client = create({

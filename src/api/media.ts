@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
-import { serverFault, type Http } from './http';
+import { serverFault } from './apiError';
+import type { Http } from './http';
 
 type File = { mimeType: string; bytes: Uint8Array };
 

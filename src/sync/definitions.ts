@@ -1,5 +1,5 @@
 import type { Api } from '../api/client';
-import { ApiError, type FailureKind } from '../api/http';
+import { ApiError, type FailureKind } from '../api/apiError';
 import type { Database } from '../data/database';
 import { cacheDefinitions, readCachedDefinitions } from '../data/definitionCache';
 import { hasDictionary, NO_DICTIONARY, type Definition } from '../spelling/definitions';

@@ -1,5 +1,5 @@
 import type { Api } from '../api/client';
-import { ApiError } from '../api/http';
+import { ApiError } from '../api/apiError';
 import type { Scope } from '../data/database';
 import { readMedia, readMissingMediaKeys, saveMedia } from '../data/media';
 import { inBatches } from '../spelling/batches';

@@ -1,5 +1,5 @@
 import type { Api } from '../api/client';
-import { serverFault, type ApiError } from '../api/http';
+import { serverFault, type ApiError } from '../api/apiError';
 import type { Scope } from '../data/database';
 import { readCursor } from '../data/inbox';
 import { readDirtyRows, settlePush, type Receipt } from '../data/outbox';

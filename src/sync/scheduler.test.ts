@@ -6,7 +6,7 @@ import { openTestScope } from '../../test/deviceDatabase';
 import { sample } from '../../test/samples';
 import { LIST_DETAILS } from '../../test/syncedDevice';
 import type { Api } from '../api/client';
-import { ApiError } from '../api/http';
+import { ApiError } from '../api/apiError';
 import { createList } from '../data/lists';
 import type { PushResult } from '../spelling/syncMessages';
 import { AFTER_EDIT_MS, POLL_MS, startSync } from './scheduler';

@@ -4,7 +4,7 @@ import { purge } from '../../server/purge';
 import { picture, recording } from '../../test/samples';
 import { serverTest, type TestServer } from '../../test/server';
 import { LIST_DETAILS, openDevice, syncAll, twoDevices } from '../../test/syncedDevice';
-import { ApiError } from '../api/http';
+import { ApiError } from '../api/apiError';
 import { tidyDevice } from '../data/housekeeping';
 import { createList, deleteList, readList, readLists } from '../data/lists';
 import { readMedia, saveMedia } from '../data/media';

@@ -4,7 +4,7 @@ import { purge } from '../../server/purge';
 import { mediaFile, picture } from '../../test/samples';
 import { serverTest } from '../../test/server';
 import { LIST_DETAILS, openDevice, syncAll, twoDevices, type Device } from '../../test/syncedDevice';
-import { ApiError } from '../api/http';
+import { ApiError } from '../api/apiError';
 import type { Change } from '../data/database';
 import { createList, deleteList, readLists } from '../data/lists';
 import { readMedia, saveMedia } from '../data/media';

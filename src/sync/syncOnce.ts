@@ -1,5 +1,5 @@
 import type { Api } from '../api/client';
-import { ApiError } from '../api/http';
+import { ApiError } from '../api/apiError';
 import type { Database, Scope } from '../data/database';
 import { forgetServer } from '../data/outbox';
 import { createTurns } from '../spelling/turns';

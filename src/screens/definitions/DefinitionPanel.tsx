@@ -5,16 +5,18 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useAction } from '../../components/useAction';
+import { isOnline } from '../../lib/connectivity';
 import { space } from '../../lib/theme';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import type { DefinitionsResult } from '../../sync/definitions';
-import { lookUp } from '../../sync/lookUp';
+import { useAppDispatch, useAppSelector, useScope } from '../../store/hooks';
+import { connect } from '../../sync/connection';
+import { loadDefinitions, type DefinitionsResult } from '../../sync/definitions';
 import { DefinitionAnswer } from './DefinitionAnswer';
 
 type Props = { word: string; languageTag: string };
 
 function Lookup({ word, languageTag }: Props): ReactElement {
   const dispatch = useAppDispatch();
+  const { db } = useScope();
   const lookup = useAction("Couldn't load definitions. Try again.");
   const [result, setResult] = useState<DefinitionsResult | null>(null);
   const open = result?.state === 'loaded';
@@ -22,7 +24,9 @@ function Lookup({ word, languageTag }: Props): ReactElement {
   const look = (): Promise<boolean> =>
     lookup.run(async () => {
       setResult(null);
-      setResult(await dispatch(lookUp(word, languageTag)));
+      const online = isOnline();
+      const link = online ? await dispatch(connect()) : null;
+      setResult(await loadDefinitions({ db, api: link?.api ?? null, online }, word, languageTag));
     });
 
   return (
