@@ -4,6 +4,7 @@ import type { Attempt, Word } from '../spelling/model';
 import type { Mark } from '../spelling/quiz';
 import { seededRandom, shuffled } from '../spelling/random';
 import type { Scope, Transaction } from './database';
+import { PROFILE_GONE } from './profiles';
 import { findRow, newRow, saveRows, selectRows } from './rows';
 import { selectWords } from './words';
 
@@ -88,7 +89,7 @@ export function openAttempt(
     const words = await selectWords(scope, tx, listId);
     if (words.length === 0) throw new RuleError('A quiz needs at least one word');
     if (!(await findRow(scope, tx, 'profiles', profileId)))
-      throw new RuleError('This profile has been deleted');
+      throw new RuleError(PROFILE_GONE);
 
     await abandonStale(scope, tx);
     const open = await selectRows(tx, 'attempts', `${IS_OPEN} AND listId = ? AND profileId = ?`, [

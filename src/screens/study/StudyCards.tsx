@@ -1,5 +1,5 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -14,19 +14,20 @@ import { NoVoiceBanner } from '../speech/NoVoiceBanner';
 import { useNarrator } from '../speech/useNarrator';
 import { Whiteboard } from './Whiteboard';
 
-/** There is at least one word. */
-type Props = { list: SpellingList; words: readonly Word[]; onLeave(): void };
+export type Place = { id?: string; index: number };
 
-export function StudyCards({ list: { title, languageTag }, words, onLeave }: Props): ReactElement {
+/** There is at least one word. */
+type Props = { list: SpellingList; words: readonly Word[]; place: Place; onMove(place: Place): void; onLeave(): void };
+
+export function StudyCards({ list: { title, languageTag }, words, place, onMove, onLeave }: Props): ReactElement {
   const wide = useIsWide();
   const narrator = useNarrator(languageTag);
   // Sync can change the list meanwhile: stay with the word, or with its place if it has gone.
-  const [place, setPlace] = useState({ id: words[0]!.id, index: 0 });
   const found = words.findIndex(({ id }) => id === place.id);
   const index = found >= 0 ? found : Math.min(place.index, words.length - 1);
   const word = words[index]!;
   const isLast = index === words.length - 1;
-  const goTo = (to: number): void => setPlace({ id: words[to]!.id, index: to });
+  const goTo = (to: number): void => onMove({ id: words[to]!.id, index: to });
 
   const sayWord = useEffectEvent(() => narrator.say(word));
   useEffect(() => sayWord(), [word.id]);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { BackHeader } from '../../components/BackHeader';
 import { Loaded } from '../../components/Loaded';
@@ -7,10 +7,12 @@ import { Page } from '../../components/Page';
 import { GestureRoot } from '../../lib/GestureRoot';
 import { useList, useWords } from '../../store/reads';
 import type { ScreenProps } from '../routes';
-import { StudyCards } from './StudyCards';
+import { StudyCards, type Place } from './StudyCards';
 
 export function StudyScreen({ navigation, route }: ScreenProps<'Study'>): ReactElement {
   const { listId } = route.params;
+  // Kept here because signing in for a definition loads the list again.
+  const [place, setPlace] = useState<Place>({ index: 0 });
   return (
     <Loaded reads={[useList(listId), useWords(listId)]}>
       {(list, words) =>
@@ -20,7 +22,7 @@ export function StudyScreen({ navigation, route }: ScreenProps<'Study'>): ReactE
           </Page>
         ) : (
           <GestureRoot>
-            <StudyCards list={list} words={words} onLeave={navigation.goBack} />
+            <StudyCards list={list} words={words} place={place} onMove={setPlace} onLeave={navigation.goBack} />
           </GestureRoot>
         )
       }
