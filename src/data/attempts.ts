@@ -88,8 +88,7 @@ export function openAttempt(
   return scope.db.write(async (tx) => {
     const words = await selectWords(scope, tx, listId);
     if (words.length === 0) throw new RuleError('A quiz needs at least one word');
-    if (!(await findRow(scope, tx, 'profiles', profileId)))
-      throw new RuleError(PROFILE_GONE);
+    if (!(await findRow(scope, tx, 'profiles', profileId))) throw new RuleError(PROFILE_GONE);
 
     await abandonStale(scope, tx);
     const open = await selectRows(tx, 'attempts', `${IS_OPEN} AND listId = ? AND profileId = ?`, [

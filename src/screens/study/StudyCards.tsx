@@ -17,9 +17,21 @@ import { Whiteboard } from './Whiteboard';
 export type Place = { id?: string; index: number };
 
 /** There is at least one word. */
-type Props = { list: SpellingList; words: readonly Word[]; place: Place; onMove(place: Place): void; onLeave(): void };
+type Props = {
+  list: SpellingList;
+  words: readonly Word[];
+  place: Place;
+  onMove(place: Place): void;
+  onLeave(): void;
+};
 
-export function StudyCards({ list: { title, languageTag }, words, place, onMove, onLeave }: Props): ReactElement {
+export function StudyCards({
+  list: { title, languageTag },
+  words,
+  place,
+  onMove,
+  onLeave,
+}: Props): ReactElement {
   const wide = useIsWide();
   const narrator = useNarrator(languageTag);
   // Sync can change the list meanwhile: stay with the word, or with its place if it has gone.

@@ -22,7 +22,13 @@ export function StudyScreen({ navigation, route }: ScreenProps<'Study'>): ReactE
           </Page>
         ) : (
           <GestureRoot>
-            <StudyCards list={list} words={words} place={place} onMove={setPlace} onLeave={navigation.goBack} />
+            <StudyCards
+              list={list}
+              words={words}
+              place={place}
+              onMove={setPlace}
+              onLeave={navigation.goBack}
+            />
           </GestureRoot>
         )
       }
