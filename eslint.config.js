@@ -48,7 +48,12 @@ module.exports = defineConfig([
     files: ['*.js', 'scripts/**', 'bin/**', 'server/**', 'bench/**', ...tests],
     languageOptions: { globals: globals.node },
   },
-  { files: tests, languageOptions: { globals: globals.jest } },
+  {
+    files: tests,
+    languageOptions: { globals: globals.jest },
+    // A jest.mock factory runs before the file's imports, so it has to require what it uses.
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   {
     files: ['src/**', 'server/**'],
     ignores: tests,

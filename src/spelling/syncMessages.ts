@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { LIMITS } from './limits';
-import { TABLES, type Row, type TableName } from './model';
+import { TABLES, type Row } from './model';
 
 const table = z.enum(TABLES);
 
