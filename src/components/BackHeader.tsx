@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colours } from '../lib/theme';
@@ -9,11 +9,15 @@ import { Row } from './Row';
 
 type Props = { title?: string; subtitle?: string; onBack(): void; children?: ReactNode };
 
+const BackButton = memo(function BackButton({ onBack }: Pick<Props, 'onBack'>): ReactElement {
+  return <IconButton label="Back" icon={ChevronLeft} onPress={onBack} style={styles.back} />;
+});
+
 /** Back, a title, and at the far end whatever is passed as children. */
 export function BackHeader({ title, subtitle, onBack, children }: Props): ReactElement {
   return (
     <Row>
-      <IconButton label="Back" icon={ChevronLeft} onPress={onBack} style={styles.back} />
+      <BackButton onBack={onBack} />
       <View style={styles.titles}>
         {title ? (
           <AppText variant="subheading" level={1} numberOfLines={2} style={styles.start}>

@@ -5,6 +5,8 @@ import { readCache, type ReadTag } from './readCache';
 import { WORDS_READ } from './reads';
 import type { AppStore } from './store';
 
+const COUNTS_DELAY_MS = 100;
+
 /** Puts saved words straight into each cached list. Returns false if a list has to be read again instead. */
 function mergeWords(store: AppStore, saved: readonly Word[]): boolean {
   const savedIds = new Set(saved.map((word) => word.id));
@@ -31,5 +33,8 @@ export function refreshReads(store: AppStore, changes: Change[]): void {
     tags.add(table);
     if (table === 'words' && !(words && mergeWords(store, words))) tags.add('wordRows');
   }
-  store.dispatch(readCache.util.invalidateTags([...tags]));
+  const invalidate = (): void => void store.dispatch(readCache.util.invalidateTags([...tags]));
+  // A typed word is already in its list, and the word counts elsewhere can wait until it has been painted.
+  if (tags.size === 1 && tags.has('words')) setTimeout(invalidate, COUNTS_DELAY_MS);
+  else invalidate();
 }

@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import Volume from 'lucide-react-native/icons/volume-2';
-import { memo, useCallback, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -72,12 +72,12 @@ export function WordList({ words, languageTag, onEdit, onHear, onDelete }: Props
     [languageTag, style, onEdit, onHear, onDelete],
   );
 
-  const showNewWords = (_width: number, height: number): void => {
-    if (height === 0) return;
-    const last = words.at(-1)?.position ?? -Infinity;
+  const last = words.at(-1)?.position ?? -Infinity;
+  const showNewWords = useCallback(() => {
     if (last > end.current) list.current?.scrollToEnd({ animated: false });
-    end.current = last;
-  };
+  }, [last]);
+  // This scrolls in the new word's own frame. A phone, or a list that is hidden, has to wait for its new size.
+  useLayoutEffect(showNewWords, [showNewWords]);
 
   return (
     <FlatList
@@ -86,9 +86,13 @@ export function WordList({ words, languageTag, onEdit, onHear, onDelete }: Props
       renderItem={renderItem}
       getItemLayout={getItemLayout}
       initialNumToRender={20}
-      windowSize={3}
+      windowSize={2}
       keyboardShouldPersistTaps="always"
-      onContentSizeChange={showNewWords}
+      onContentSizeChange={(_width, height) => {
+        if (height === 0) return;
+        showNewWords();
+        end.current = last;
+      }}
       contentContainerStyle={words.length === 0 && styles.fill}
       ListEmptyComponent={
         <View style={styles.empty}>
