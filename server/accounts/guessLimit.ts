@@ -3,6 +3,7 @@ import type { FastifyRequest } from 'fastify';
 
 import { MINUTE } from '../../src/spelling/limits';
 import { createTurns } from '../../src/spelling/turns';
+import { counted } from '../../src/spelling/wording';
 import type { Context } from '../context';
 import { HttpError } from '../errors';
 
@@ -15,7 +16,7 @@ const takeTurn = createTurns<string>();
 
 export function tooManyTries(waitMs: number): HttpError {
   const minutes = Math.ceil(waitMs / MINUTE);
-  return new HttpError(429, `Too many tries. Wait ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}.`, {
+  return new HttpError(429, `Too many tries. Wait ${counted(minutes, 'minute')}.`, {
     'Retry-After': Math.ceil(waitMs / 1000),
   });
 }

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { colours, space } from '../lib/theme';
+import { LIST_GONE } from '../spelling/wording';
 import type { Read } from '../store/readCache';
 import { Button } from './Button';
 import { MascotSays } from './MascotSays';
@@ -27,7 +28,7 @@ export function Spinner(): ReactElement {
 /** Shows its children once every read has a result, and until then the loading, failed or missing state. */
 export function Loaded<Reads extends Read<unknown>[]>({
   reads,
-  missing = 'This list has been deleted',
+  missing = LIST_GONE,
   children,
 }: Props<Reads>): ReactNode {
   const navigation = useNavigation();

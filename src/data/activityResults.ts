@@ -1,9 +1,9 @@
 import { RuleError } from '../spelling/fields';
 import type { ActivityResult } from '../spelling/model';
+import { LIST_GONE } from '../spelling/wording';
 import type { Scope } from './database';
 import { PROFILE_GONE } from './profiles';
 import { findRow, newRow, saveRows } from './rows';
-import { LIST_GONE } from './words';
 
 export type FinishedGame = Omit<ActivityResult, 'id' | 'updatedAt' | 'deletedAt'>;
 

@@ -1,4 +1,5 @@
 import type { TableName, Word } from '../spelling/model';
+import { createTurns } from '../spelling/turns';
 import { migrate } from './migrations';
 
 export type SqlValue = string | number | null | Uint8Array;
@@ -44,13 +45,7 @@ export async function openDatabase(driver: Driver, environment: Environment): Pr
   await migrate(driver);
 
   const listeners = new Set<(changes: Change[]) => void>();
-  let queue: Promise<unknown> = Promise.resolve();
-
-  function enqueue<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = queue.then(work);
-    queue = result.catch(() => undefined);
-    return result;
-  }
+  const takeTurn = createTurns<Driver>();
 
   async function transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
     const changes: Change[] = [];
@@ -70,8 +65,8 @@ export async function openDatabase(driver: Driver, environment: Environment): Pr
 
   return {
     ...environment,
-    read: (work) => enqueue(() => work(driver)),
-    write: (work) => enqueue(() => transact(work)),
+    read: (work) => takeTurn(driver, () => work(driver)),
+    write: (work) => takeTurn(driver, () => transact(work)),
     onChange(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -2,9 +2,8 @@ import { canonical } from '../spelling/merge';
 import { PARENT_LINKS, TABLES, type Row, type TableName } from '../spelling/model';
 import type { Cursor, PullReply } from '../spelling/syncMessages';
 import type { Scope, Transaction } from './database';
-import { deleteRows, putRows, selectRows } from './rows';
+import { AMONG, deleteRows, putRows, selectRows } from './rows';
 
-const AMONG = 'IN (SELECT value FROM json_each(?))';
 const idsOf = (rows: readonly { id: string }[]): string[] => rows.map((row) => row.id);
 
 export async function readCursor({ db, ownerId }: Scope): Promise<Cursor> {

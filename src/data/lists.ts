@@ -1,8 +1,9 @@
 import { RuleError } from '../spelling/fields';
 import type { NewWord, SpellingList } from '../spelling/model';
+import { LIST_GONE } from '../spelling/wording';
 import type { Scope } from './database';
 import { columnsOf, deleteRows, findRow, newRow, saveRows } from './rows';
-import { appendWords, LIST_GONE } from './words';
+import { appendWords } from './words';
 
 export type ListDetails = Pick<SpellingList, 'title' | 'languageTag' | 'weekLabel'>;
 

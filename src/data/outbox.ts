@@ -3,7 +3,7 @@ import { TABLES, type Row, type TableName } from '../spelling/model';
 import type { PushResult } from '../spelling/syncMessages';
 import { OFFLINE_OWNER, type Database, type Scope } from './database';
 import { markSynced, removePurged, takeServerRows } from './inbox';
-import { selectRows } from './rows';
+import { AMONG, selectRows } from './rows';
 
 /** The next batch of rows that the server has not confirmed, in order of id. */
 export function readDirtyRows({ db, ownerId }: Scope, table: TableName, afterId: string): Promise<Row[]> {
@@ -27,7 +27,7 @@ export function settlePush(
 ): Promise<Row[]> {
   return scope.db.write(async (tx) => {
     const stamps = await tx.all<Pick<Row, 'id' | 'updatedAt'>>(
-      `SELECT id, updatedAt FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`,
+      `SELECT id, updatedAt FROM ${table} WHERE id ${AMONG}`,
       [JSON.stringify(receipts.map(({ sent }) => sent.id))],
     );
     const stampNow = new Map(stamps.map((row) => [row.id, row.updatedAt]));

@@ -4,6 +4,9 @@ import { enforce } from '../spelling/fields';
 import { PARENT_LINKS, rowSchemas, type Row, type TableName, type Word } from '../spelling/model';
 import type { Scope, Sql, SqlValue, Transaction } from './database';
 
+/** Matches a column against one parameter, a JSON array of any length. */
+export const AMONG = 'IN (SELECT value FROM json_each(?))';
+
 const DECODERS: Record<string, Record<string, (stored: SqlValue) => unknown>> = {
   words: {
     antonyms: (stored) => JSON.parse(String(stored)),
@@ -86,7 +89,7 @@ export async function deleteRows(
   const now = scope.db.now();
   const deleted = await tx.all<{ id: string }>(
     `UPDATE ${table} SET deletedAt = ?, updatedAt = max(?, updatedAt + 1), dirty = 1
-     WHERE ${column} IN (SELECT value FROM json_each(?)) AND ownerId = ? AND deletedAt IS NULL RETURNING id`,
+     WHERE ${column} ${AMONG} AND ownerId = ? AND deletedAt IS NULL RETURNING id`,
     [now, now, JSON.stringify(ids), scope.ownerId],
   );
   if (deleted.length === 0) return;

@@ -3,11 +3,9 @@ import { LIMITS } from '../spelling/limits';
 import type { NewWord, Word, WordContent } from '../spelling/model';
 import { tidyWord } from '../spelling/text';
 import { POSITION_STEP, positionsAfterMove } from '../spelling/wordOrder';
-import { alreadyInList, LIST_FULL } from '../spelling/wording';
+import { alreadyInList, LIST_FULL, LIST_GONE, WORD_GONE } from '../spelling/wording';
 import type { Scope, Sql, Transaction } from './database';
 import { deleteRows, findRow, newRow, saveRows, selectRows } from './rows';
-
-export const LIST_GONE = 'This list has been deleted';
 
 const NO_EXTRAS = { phrase: null, imageKey: null, audioKey: null, antonyms: [], synonyms: [], notes: null };
 
@@ -71,7 +69,7 @@ export function addWords(scope: Scope, listId: string, words: readonly NewWord[]
 export function updateWord(scope: Scope, id: string, content: Partial<WordContent>): Promise<void> {
   return scope.db.write(async (tx) => {
     const word = await findRow(scope, tx, 'words', id);
-    if (!word) throw new RuleError('This word has been deleted');
+    if (!word) throw new RuleError(WORD_GONE);
     const text = tidyWord(content.text ?? word.text);
     if (text !== word.text) await admit(scope, tx, word.listId, [text], 0);
     await saveRows(scope, tx, 'words', [{ ...word, ...content }]);

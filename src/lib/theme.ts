@@ -32,7 +32,7 @@ export const avatarColours = [
   { name: 'Purple', value: '#D3B8FF' },
 ] as const;
 
-export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;
+export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 export const radius = { control: 12, card: 16, large: 24, pill: 999 } as const;
 export const TOUCH_TARGET = 44;
 export const shadow = { boxShadow: '0 8px 18px rgba(15, 23, 42, 0.10)' } as const;

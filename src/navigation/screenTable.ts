@@ -23,7 +23,7 @@ export type ScreenEntry<Name extends keyof Routes = keyof Routes> = {
 };
 
 /** Keeps a screen's code out of the first download. */
-export function later<Props>(load: () => Promise<ComponentType<Props>>): ComponentType<Props> {
+function later<Props>(load: () => Promise<ComponentType<Props>>): ComponentType<Props> {
   return lazy(async () => ({ default: await load() })) as ComponentType<Props>;
 }
 

@@ -21,3 +21,7 @@ export const LIST_FULL = `A list can hold at most ${counted(LIMITS.wordsPerList,
 export function alreadyInList(word: string): string {
   return `“${word}” is already in this list`;
 }
+
+export const LIST_GONE = 'This list has been deleted';
+export const WORD_GONE = 'This word has been deleted';
+export const GRADE_NEEDED = 'Choose a grade first';

@@ -13,6 +13,7 @@ import { isRightToLeft } from '../../spelling/languages';
 import type { NewWord } from '../../spelling/model';
 import { holdsSeveralEntries } from '../../spelling/paste/parseWordList';
 import { tidyWord } from '../../spelling/text';
+import { GRADE_NEEDED } from '../../spelling/wording';
 import { useSetting } from '../../store/hooks';
 
 type Props = {
@@ -48,7 +49,7 @@ export const WordEntry = memo(function WordEntry({
       setSaveFailed(false);
       return box.write('');
     }
-    const fault = check(typed) ?? (grade === null ? 'Choose a grade first' : null);
+    const fault = check(typed) ?? (grade === null ? GRADE_NEEDED : null);
     setError(fault);
     if (fault !== null || grade === null) return;
     // The field is cleared before the save, because the next word's keys may already be on their way.

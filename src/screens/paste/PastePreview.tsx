@@ -23,7 +23,7 @@ import {
   restoreLine,
   type DraftLine,
 } from '../../spelling/pasteDraft';
-import { counted } from '../../spelling/wording';
+import { counted, GRADE_NEEDED } from '../../spelling/wording';
 import { useSetting } from '../../store/hooks';
 import { PreviewLine } from './PreviewLine';
 
@@ -69,7 +69,7 @@ export function PastePreview({
     if (faulty)
       throw new RuleError(`Change or remove word ${kept.indexOf(faulty) + 1}. ${faults.get(faulty.key)}`);
     const words = kept.map(({ text, phrase = null, gradeLevel = grade }) => {
-      if (gradeLevel === null) throw new RuleError('Choose a grade first');
+      if (gradeLevel === null) throw new RuleError(GRADE_NEEDED);
       return { text, phrase, gradeLevel };
     });
     await onAdd(words);

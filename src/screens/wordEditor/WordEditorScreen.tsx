@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Loaded } from '../../components/Loaded';
 import type { Word } from '../../spelling/model';
+import { WORD_GONE } from '../../spelling/wording';
 import { useList, useWords } from '../../store/reads';
 import type { ScreenProps } from '../routes';
 import { WordEditorForm } from './WordEditorForm';
@@ -18,7 +19,7 @@ export function WordEditorScreen({ navigation, route }: ScreenProps<'WordEditor'
   const opening = { ...words, data: opened ?? (words.data && null) };
 
   return (
-    <Loaded reads={[list, words, opening]} missing={list.data ? 'This word has been deleted' : undefined}>
+    <Loaded reads={[list, words, opening]} missing={list.data ? WORD_GONE : undefined}>
       {(loadedList, loadedWords, start) => (
         <WordEditorForm
           list={loadedList}
