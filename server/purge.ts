@@ -4,6 +4,7 @@ import { DAY, LIMITS } from '../src/spelling/limits';
 import { withLedger, type Ledger } from './accounts/ledger';
 import type { Context } from './context';
 import type { Store, Tables } from './store/tables';
+import { LINK_COLUMNS } from './sync/entities';
 
 /** A device that is away for longer offers all its rows again, which is slow but loses nothing. */
 const MARKS_LAST_MS = 365 * DAY;
@@ -49,12 +50,19 @@ async function purgeAccount({ tx, accountId, used }: Ledger, cutoff: number): Pr
   const rows = await expiredRows(tx, cutoff)
     .where('accountId', '=', accountId)
     .select(['changedAt', 'body'])
+    // Parents go first, so that none can return between two batches to find its children gone.
+    .orderBy('deletedAt')
+    .orderBy('changedAt')
     .limit(LIMITS.batchSize)
     .execute();
   if (rows.length > 0) {
     await tx
       .updateTable('entities')
-      .set({ body: null, deletedAt: null })
+      .set({
+        body: null,
+        deletedAt: null,
+        ...Object.fromEntries(LINK_COLUMNS.map((column) => [column, null])),
+      })
       .where('accountId', '=', accountId)
       .where(
         'changedAt',

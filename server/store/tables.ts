@@ -29,7 +29,7 @@ export type Tables = {
     body: string | null;
     /** Set only between a delete and its purge. */
     deletedAt: number | null;
-    /** These five are null for a deleted row. */
+    /** These five are null for a row that has been deleted itself, or purged. */
     listId: string | null;
     profileId: string | null;
     attemptId: string | null;

@@ -1,11 +1,11 @@
 import { inBatches } from '../../src/spelling/batches';
-import { canonical, deletedWith } from '../../src/spelling/merge';
+import { asWritten, canonical, underParents } from '../../src/spelling/merge';
 import { PARENT_LINKS, type Row, type TableName } from '../../src/spelling/model';
 import type { Ledger } from '../accounts/ledger';
 import { markUsed } from '../media/files';
 import { revokeShares } from '../shares/revoke';
 
-const LINK_COLUMNS = ['listId', 'profileId', 'attemptId', 'imageKey', 'audioKey'] as const;
+export const LINK_COLUMNS = ['listId', 'profileId', 'attemptId', 'imageKey', 'audioKey'] as const;
 type LinkColumn = (typeof LINK_COLUMNS)[number];
 
 /** About what a row's key and index entries take. It stays charged after a purge, as they do. */
@@ -14,8 +14,12 @@ const ROW_OVERHEAD_BYTES = 200;
 /** A row's new version, and the one that it replaces. */
 export type Revision = { before: Row | undefined; after: Row };
 
-export function linkOf(row: Row | undefined, column: string): string | null {
-  return row?.deletedAt === null
+const staysAlive = ({ before, after }: Revision): boolean =>
+  before?.deletedAt === null && after.deletedAt === null;
+
+/** A row that went with its parent keeps its links, so that it and its files are there if the parent returns. */
+function linkOf(row: Row | undefined, column: string): string | null {
+  return row && asWritten(row).deletedAt === null
     ? ((row as Partial<Record<LinkColumn, string>>)[column as LinkColumn] ?? null)
     : null;
 }
@@ -42,7 +46,7 @@ export async function findRows(
   return new Map(found.map(({ id, body }) => [id, body === null ? null : JSON.parse(body)]));
 }
 
-/** The rows that point to any of these parents and are not deleted. */
+/** The rows that point to any of these parents and have not been deleted themselves. */
 export async function findChildren<Table extends TableName>(
   { tx, accountId }: Ledger,
   table: Table,
@@ -58,6 +62,25 @@ export async function findChildren<Table extends TableName>(
     .$narrowType<{ body: string }>()
     .execute();
   return found.map(({ body }) => JSON.parse(body));
+}
+
+/** Resolves to a function that gives any of these rows as it stands under its stored parents. */
+export async function followParents(
+  ledger: Ledger,
+  table: TableName,
+  rows: readonly Row[],
+): Promise<(row: Row) => Row> {
+  const lookUps: ((row: Row) => Row | null | undefined)[] = [];
+  for (const { column, parent } of PARENT_LINKS.filter((link) => link.child === table)) {
+    const ids = rows.flatMap((row) => linkOf(row, column) ?? []);
+    const parents = await findRows(ledger, parent, ids);
+    lookUps.push((row) => parents.get(linkOf(row, column) ?? ''));
+  }
+  return (row) =>
+    underParents(
+      row,
+      lookUps.map((parentOf) => parentOf(row)),
+    );
 }
 
 async function upsert(ledger: Ledger, table: TableName, rows: readonly Row[]): Promise<void> {
@@ -90,17 +113,21 @@ async function upsert(ledger: Ledger, table: TableName, rows: readonly Row[]): P
     .execute();
 }
 
-async function cascade(ledger: Ledger, table: TableName, deleted: readonly Row[]): Promise<void> {
-  if (deleted.length === 0) return;
-  const parents = new Map(deleted.map((row) => [row.id, row]));
-  if (table === 'lists') await revokeShares(ledger, 'listId', [...parents.keys()]);
+/**
+ * Deletes or brings back the children of these rows. A child that stays deleted is stored again, which restarts
+ * its 30 days, so it is never purged before a parent that could still return.
+ */
+async function cascade(ledger: Ledger, table: TableName, parentIds: readonly string[]): Promise<void> {
+  if (parentIds.length === 0) return;
   for (const { child, column } of PARENT_LINKS.filter((link) => link.parent === table)) {
-    const revisions = (await findChildren(ledger, child, column, [...parents.keys()])).map((before) => ({
-      before,
-      after: deletedWith(parents.get(linkOf(before, column) ?? '') ?? null, before, ledger.now),
-    }));
-    for (const revision of revisions) ledger.used.rowBytes += growthOf(child, revision);
-    await storeRevisions(ledger, child, revisions);
+    for (const children of inBatches(await findChildren(ledger, child, column, parentIds))) {
+      const withParents = await followParents(ledger, child, children);
+      const revisions = children
+        .map((before) => ({ before, after: withParents(before) }))
+        .filter((revision) => !staysAlive(revision));
+      for (const revision of revisions) ledger.used.rowBytes += growthOf(child, revision);
+      await storeRevisions(ledger, child, revisions);
+    }
   }
 }
 
@@ -111,7 +138,7 @@ function releasedFiles({ before, after }: Revision): string[] {
   });
 }
 
-/** Stores revisions of different rows, already charged to the ledger, and deletes what belongs to deleted ones. */
+/** Stores revisions of different rows, already charged to the ledger, and makes their children follow. */
 export async function storeRevisions(
   ledger: Ledger,
   table: TableName,
@@ -121,10 +148,9 @@ export async function storeRevisions(
     const rows = batch.map(({ after }) => after);
     await upsert(ledger, table, rows);
     await markUsed(ledger, batch.flatMap(releasedFiles));
-    await cascade(
-      ledger,
-      table,
-      rows.filter((row) => row.deletedAt !== null),
-    );
+    const deletedIds = rows.filter((row) => row.deletedAt !== null).map((row) => row.id);
+    if (table === 'lists' && deletedIds.length > 0) await revokeShares(ledger, 'listId', deletedIds);
+    const changedIds = batch.filter((revision) => !staysAlive(revision)).map(({ after }) => after.id);
+    await cascade(ledger, table, changedIds);
   }
 }

@@ -1,10 +1,10 @@
 import type { ZodMiniType } from 'zod/mini';
 
-import { beats, canonical, clampStamp, deletedWith } from '../../src/spelling/merge';
-import { PARENT_LINKS, rowSchemas, TABLES, type Row, type TableName } from '../../src/spelling/model';
+import { beats, canonical, clampStamp } from '../../src/spelling/merge';
+import { rowSchemas, TABLES, type Row, type TableName } from '../../src/spelling/model';
 import type { Push, PushResult } from '../../src/spelling/syncMessages';
 import { fullMessage, hasRoom, type Ledger } from '../accounts/ledger';
-import { findRows, growthOf, linkOf, storeRevisions, type Revision } from './entities';
+import { findRows, followParents, growthOf, storeRevisions, type Revision } from './entities';
 
 type Offer = { index: number; table: TableName; row: Row };
 type Verdict = { result: PushResult; keep?: Row };
@@ -26,23 +26,6 @@ export function checkPush(entries: Push['rows']): CheckedPush {
     }
   }
   return checked;
-}
-
-/** Resolves to a function that gives a row as it must be stored: deleted, if a parent of it is. */
-async function followParents(ledger: Ledger, table: TableName, rows: Row[]): Promise<(row: Row) => Row> {
-  const lookUps: { column: string; parents: Map<string, Row | null> }[] = [];
-  for (const { column, parent } of PARENT_LINKS.filter((link) => link.child === table)) {
-    const ids = rows.flatMap((row) => linkOf(row, column) ?? []);
-    lookUps.push({ column, parents: await findRows(ledger, parent, ids) });
-  }
-  return (row) => {
-    for (const { column, parents } of lookUps) {
-      // A parent that is unknown may still be on its way.
-      const parent = parents.get(linkOf(row, column) ?? '');
-      if (parent !== undefined && parent?.deletedAt !== null) return deletedWith(parent, row, ledger.now);
-    }
-    return row;
-  };
 }
 
 function judge(

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { DAY } from '../../src/spelling/limits';
+import { WITH_PARENT } from '../../src/spelling/model';
 import { deleted, edited, sample } from '../../test/samples';
 import { serverTest, START, type User } from '../../test/server';
 
@@ -178,9 +179,9 @@ serverTest("a child pushed after its parent's delete is deleted too", async (ser
   ];
   assert.deepEqual(
     results.map(({ row }) => row.deletedAt),
-    [START, START, START],
+    Array(3).fill(WITH_PARENT),
   );
-  assert.equal((await user.pullAll()).get(answer.id).deletedAt, START);
+  assert.equal((await user.pullAll()).get(answer.id).deletedAt, WITH_PARENT);
 });
 
 serverTest("no account reads, changes or deletes another's rows, whatever ids it sends", async (server) => {

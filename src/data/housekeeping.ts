@@ -1,5 +1,5 @@
 import { DAY, LIMITS } from '../spelling/limits';
-import { TABLES } from '../spelling/model';
+import { PARENT_LINKS, TABLES, WITH_PARENT, type TableName } from '../spelling/model';
 import { OFFLINE_OWNER, type Database, type SqlValue } from './database';
 
 /** Files are large, so fewer of them go in one turn. */
@@ -18,16 +18,26 @@ async function deleteInTurns(
   while (deleted === perTurn) deleted = await db.write((tx) => tx.run(sql, params));
 }
 
+/** A row that went with its parent stays for as long as the parent does, since the two may return. */
+function cannotReturn(table: TableName): string {
+  const orphaned = PARENT_LINKS.filter((link) => link.child === table).map(
+    ({ parent, column }) => `NOT EXISTS (SELECT 1 FROM ${parent} WHERE id = ${table}.${column})`,
+  );
+  return [`deletedAt <> ${WITH_PARENT}`, ...orphaned].join(' OR ');
+}
+
 /** Purges old deleted rows, unused files and stale definitions, for every owner. It needs no network. */
 export async function tidyDevice(db: Database): Promise<void> {
   const now = db.now();
   for (const table of TABLES) {
     // A delete's age is told by `updatedAt`, which the server keeps out of the future.
     // An account's delete is kept until the server has heard of it.
-    await deleteInTurns(db, table, 'deletedAt IS NOT NULL AND updatedAt < ? AND (dirty = 0 OR ownerId = ?)', [
-      now - LIMITS.purgeAfterMs,
-      OFFLINE_OWNER,
-    ]);
+    await deleteInTurns(
+      db,
+      table,
+      `deletedAt IS NOT NULL AND updatedAt < ? AND (dirty = 0 OR ownerId = ?) AND (${cannotReturn(table)})`,
+      [now - LIMITS.purgeAfterMs, OFFLINE_OWNER],
+    );
   }
   // A new file may belong to a word form or an import that has not been saved yet.
   await deleteInTurns(

@@ -1,10 +1,8 @@
 import { canonical } from '../spelling/merge';
-import { PARENT_LINKS, TABLES, type Row, type TableName } from '../spelling/model';
+import { PARENT_LINKS, TABLES, WITH_PARENT, type Row, type TableName } from '../spelling/model';
 import type { Cursor, PullReply } from '../spelling/syncMessages';
 import type { Scope, Transaction } from './database';
-import { AMONG, deleteRows, putRows, selectRows } from './rows';
-
-const idsOf = (rows: readonly { id: string }[]): string[] => rows.map((row) => row.id);
+import { AMONG, idsOf, markDescendants, putRows, selectRows } from './rows';
 
 export async function readCursor({ db, ownerId }: Scope): Promise<Cursor> {
   const [cursor] = await db.read((sql) =>
@@ -27,20 +25,29 @@ export async function markSynced(
 }
 
 /** The server deletes the children that it has. These are the ones that it has not been able to take. */
-async function deleteUnsentChildren(
+function deleteUnsentChildren(
   scope: Scope,
   tx: Transaction,
   table: TableName,
   ids: readonly string[],
 ): Promise<void> {
-  if (ids.length === 0) return;
-  for (const { child, column } of PARENT_LINKS.filter((link) => link.parent === table)) {
-    const unsent = await tx.all<{ id: string }>(
-      `SELECT id FROM ${child} WHERE ${column} ${AMONG} AND dirty = 1`,
-      [JSON.stringify(ids)],
-    );
-    await deleteRows(scope, tx, child, idsOf(unsent));
-  }
+  return markDescendants(scope, tx, { table, ids }, WITH_PARENT, 'deletedAt IS NULL AND dirty = 1');
+}
+
+/** A parent that returns brings its children. They are offered again, since their files may never have gone up. */
+async function bringBackChildren(
+  scope: Scope,
+  tx: Transaction,
+  table: TableName,
+  livingIds: readonly string[],
+): Promise<void> {
+  if (!PARENT_LINKS.some((link) => link.parent === table)) return;
+  const returning = await tx.all<{ id: string }>(
+    `SELECT id FROM ${table} WHERE id ${AMONG} AND deletedAt IS NOT NULL`,
+    [JSON.stringify(livingIds)],
+  );
+  const notDeletedItself = `(deletedAt IS NULL OR deletedAt = ${WITH_PARENT})`;
+  await markDescendants(scope, tx, { table, ids: idsOf(returning) }, null, notDeletedItself);
 }
 
 export async function takeServerRows(
@@ -50,6 +57,7 @@ export async function takeServerRows(
   rows: readonly Row[],
 ): Promise<void> {
   if (rows.length === 0) return;
+  await bringBackChildren(scope, tx, table, idsOf(rows.filter((row) => row.deletedAt === null)));
   await putRows(tx, scope.ownerId, table, rows, { dirty: false });
   await markSynced(scope, tx, table, idsOf(rows));
   await deleteUnsentChildren(scope, tx, table, idsOf(rows.filter((row) => row.deletedAt !== null)));

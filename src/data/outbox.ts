@@ -26,18 +26,19 @@ export function settlePush(
   mark: string,
 ): Promise<Row[]> {
   return scope.db.write(async (tx) => {
-    const stamps = await tx.all<Pick<Row, 'id' | 'updatedAt'>>(
-      `SELECT id, updatedAt FROM ${table} WHERE id ${AMONG}`,
+    const versions = await tx.all<Pick<Row, 'id' | 'updatedAt' | 'deletedAt'>>(
+      `SELECT id, updatedAt, deletedAt FROM ${table} WHERE id ${AMONG}`,
       [JSON.stringify(receipts.map(({ sent }) => sent.id))],
     );
-    const stampNow = new Map(stamps.map((row) => [row.id, row.updatedAt]));
+    const heldNow = new Map(versions.map((row) => [row.id, row]));
     const saved: string[] = [];
     const purged: string[] = [];
     const winners: Row[] = [];
     const restamped: Row[] = [];
     for (const { sent, result } of receipts) {
       if (result.outcome === 'purged') purged.push(sent.id);
-      if (stampNow.get(sent.id) !== sent.updatedAt) continue;
+      const held = heldNow.get(sent.id);
+      if (held?.updatedAt !== sent.updatedAt || held.deletedAt !== sent.deletedAt) continue;
       if (result.outcome === 'saved') saved.push(sent.id);
       if (result.outcome === 'replaced') winners.push(result.row);
       if (result.outcome === 'restamp') restamped.push({ ...sent, updatedAt: result.updatedAt });

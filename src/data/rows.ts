@@ -1,11 +1,20 @@
 import type { ZodMiniType } from 'zod/mini';
 
 import { enforce } from '../spelling/fields';
-import { PARENT_LINKS, rowSchemas, type Row, type TableName, type Word } from '../spelling/model';
+import {
+  PARENT_LINKS,
+  rowSchemas,
+  WITH_PARENT,
+  type Row,
+  type TableName,
+  type Word,
+} from '../spelling/model';
 import type { Scope, Sql, SqlValue, Transaction } from './database';
 
 /** Matches a column against one parameter, a JSON array of any length. */
 export const AMONG = 'IN (SELECT value FROM json_each(?))';
+
+export const idsOf = (rows: readonly { id: string }[]): string[] => rows.map((row) => row.id);
 
 const DECODERS: Record<string, Record<string, (stored: SqlValue) => unknown>> = {
   words: {
@@ -78,26 +87,43 @@ export async function saveRows<Table extends TableName>(
   return stamped;
 }
 
+/**
+ * Sets `deletedAt` on the descendants of these rows that meet `clause`, and marks them dirty so that the server
+ * confirms or corrects it. Their stamps stay as they are, since following a parent is not an edit.
+ */
+export async function markDescendants(
+  scope: Scope,
+  tx: Transaction,
+  parents: { table: TableName; ids: readonly string[] },
+  deletedAt: typeof WITH_PARENT | null,
+  clause: string,
+): Promise<void> {
+  if (parents.ids.length === 0) return;
+  for (const { child, column } of PARENT_LINKS.filter((link) => link.parent === parents.table)) {
+    const marked = await tx.all<{ id: string }>(
+      `UPDATE ${child} SET deletedAt = ?, dirty = 1 WHERE ${column} ${AMONG} AND ownerId = ? AND ${clause} RETURNING id`,
+      [deletedAt, JSON.stringify(parents.ids), scope.ownerId],
+    );
+    if (marked.length > 0) tx.announce({ table: child });
+    await markDescendants(scope, tx, { table: child, ids: idsOf(marked) }, deletedAt, clause);
+  }
+}
+
 /** Soft-deletes rows and all that belongs to them. */
 export async function deleteRows(
   scope: Scope,
   tx: Transaction,
   table: TableName,
   ids: readonly string[],
-  column = 'id',
 ): Promise<void> {
   const now = scope.db.now();
   const deleted = await tx.all<{ id: string }>(
     `UPDATE ${table} SET deletedAt = ?, updatedAt = max(?, updatedAt + 1), dirty = 1
-     WHERE ${column} ${AMONG} AND ownerId = ? AND deletedAt IS NULL RETURNING id`,
+     WHERE id ${AMONG} AND ownerId = ? AND deletedAt IS NULL RETURNING id`,
     [now, now, JSON.stringify(ids), scope.ownerId],
   );
-  if (deleted.length === 0) return;
-  tx.announce({ table });
-  const deletedIds = deleted.map((row) => row.id);
-  for (const link of PARENT_LINKS) {
-    if (link.parent === table) await deleteRows(scope, tx, link.child, deletedIds, link.column);
-  }
+  if (deleted.length > 0) tx.announce({ table });
+  await markDescendants(scope, tx, { table, ids: idsOf(deleted) }, WITH_PARENT, 'deletedAt IS NULL');
 }
 
 /** The owner's row with this id, unless it is deleted. */

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { openTestScope, sqliteDriver } from '../../test/deviceDatabase';
+import { WITH_PARENT } from '../spelling/model';
 import { createList, deleteList, readLists } from './lists';
 import { addWords, deleteWords, moveWord, readWords, restoreWord, updateWord } from './words';
 
@@ -88,7 +89,7 @@ test('deleting a list marks it and its words deleted and dirty', async () => {
   await deleteList(scope, listId);
   expect(await readLists(scope)).toEqual([]);
   expect(await driver.all('SELECT DISTINCT dirty, deletedAt FROM words')).toEqual([
-    { dirty: 1, deletedAt: 7 },
+    { dirty: 1, deletedAt: WITH_PARENT },
   ]);
   await expect(addWords(scope, listId, entries('c'))).rejects.toThrow('This list has been deleted');
 });

@@ -10,6 +10,13 @@ const time = count;
 /** What every synced row has. Its owner is not part of it: the database that holds the row records that. */
 const synced = { id, updatedAt: time, deletedAt: z.nullable(time) };
 
+/**
+ * The `deletedAt` of a row that is deleted only because its parent is. That is no write to the row: it keeps its
+ * stamp, and it returns if a later edit brings the parent back.
+ */
+export const WITH_PARENT = -1;
+const syncedChild = { ...synced, deletedAt: z.nullable(z.int().check(z.gte(WITH_PARENT))) };
+
 export const profileSchema = z.object({
   ...synced,
   name: fields.profileName,
@@ -28,7 +35,7 @@ export const listSchema = z.object({
 });
 
 export const wordSchema = z.object({
-  ...synced,
+  ...syncedChild,
   listId: id,
   /** Positions are spaced apart, so that moving a word changes that word alone. */
   position: z.int(),
@@ -43,7 +50,7 @@ export const wordSchema = z.object({
 });
 
 export const attemptSchema = z.object({
-  ...synced,
+  ...syncedChild,
   listId: id,
   profileId: id,
   startedAt: time,
@@ -54,7 +61,7 @@ export const attemptSchema = z.object({
 });
 
 export const answerSchema = z.object({
-  ...synced,
+  ...syncedChild,
   attemptId: id,
   wordId: id,
   position: count,
@@ -69,7 +76,7 @@ export const answerSchema = z.object({
 export const ACTIVITY_KINDS = ['wordSearch', 'scramble', 'alphabetize', 'matching', 'missingLetter'] as const;
 
 export const activityResultSchema = z.object({
-  ...synced,
+  ...syncedChild,
   listId: id,
   profileId: id,
   kind: z.enum(ACTIVITY_KINDS),

@@ -13,6 +13,7 @@ const MUST_HAPPEN = [
   'late request',
   'edit during a request',
   'restore',
+  'return with a parent',
 ];
 
 for (const engine of ENGINES) {
