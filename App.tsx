@@ -1,11 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
-import BootSplash from 'react-native-bootsplash';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import { MascotSays } from './src/components/MascotSays';
 import { Page } from './src/components/Page';
+import { hideSplash } from './src/lib/splash';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { useStartup } from './src/navigation/useStartup';
 
@@ -14,7 +14,7 @@ export function App(): ReactElement | null {
   const opening = startup.phase === 'opening';
 
   useEffect(() => {
-    if (!opening) void BootSplash.hide({ fade: true });
+    if (!opening) hideSplash();
   }, [opening]);
 
   if (opening) return null;

@@ -44,7 +44,7 @@ jest.mock('expo-audio', () => {
   const recorder = {
     uri: 'file:///cache/take.m4a',
     prepareToRecordAsync: jest.fn(async () => mockPhone.calls.push('prepare')),
-    record: ({ forDuration }: { forDuration: number }) => mockPhone.calls.push(`record ${forDuration} s`),
+    record: jest.fn(({ forDuration }) => mockPhone.calls.push(`record ${forDuration} s`)),
     async stop() {
       mockPhone.calls.push('stop');
       mockPhone.files.set(recorder.uri, Buffer.from('a take'));
@@ -102,7 +102,7 @@ jest.mock('expo-image-picker', () => ({
 
 /** Every picture is 3000 by 4000, and its saved file holds a note of what was done to it. */
 jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
   ImageManipulator: {
     manipulate(source: string) {
       let size = { width: 3000, height: 4000 };

@@ -15,6 +15,8 @@ export async function startTake(recorder: AudioRecorder): Promise<void> {
     // The system keeps to the limit even if the app's own timer is held up.
     recorder.record({ forDuration: LIMITS.recordingSeconds });
   } catch (error) {
+    // Android's recorder stays prepared after a failed start, and then refuses every later take.
+    await recorder.stop().catch(() => undefined);
     await enterPlaybackMode();
     throw error;
   }

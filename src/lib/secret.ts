@@ -1,7 +1,7 @@
 import * as SecureStore from 'expo-secure-store';
 
 const KEY = 'token';
-// Readable by a sync that outlasts the screen lock, and left out of backups.
+// Readable by a sync that outlasts the screen lock, and of no use in a backup.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const readSecret = (): Promise<string | null> => SecureStore.getItemAsync(KEY, OPTIONS);

@@ -1,2 +1,16 @@
-/** A phone runs one copy of the app, so its storage is always free. */
-export async function claimStorage(_onWait: () => void): Promise<void> {}
+import { reloadAppAsync } from 'expo';
+
+let claimed = false;
+
+/**
+ * Resolves once this copy of the app alone may open the database. When the text or display size changes, Android
+ * mounts a second copy in the running process, whose transactions would overlap the first one's. expo-speech has
+ * also shut its engine down for good by then, so the app reloads. Fast Refresh asks again too, and is let through.
+ */
+export async function claimStorage(_onWait: () => void): Promise<void> {
+  if (claimed && !__DEV__) {
+    await reloadAppAsync();
+    await new Promise<never>(() => undefined);
+  }
+  claimed = true;
+}

@@ -64,6 +64,16 @@ test('records AAC in the recording mode, for 15 seconds at most, and then leaves
   expect(await file(word.audioKey)).toBe('audio/mp4: a take');
 });
 
+test('a recorder that cannot start is freed for the next take', async () => {
+  await openHarbour();
+  jest.mocked(useAudioRecorder({} as never).record).mockImplementationOnce(() => {
+    throw new Error('The microphone is in use');
+  });
+  await press('Record');
+  await screen.findByText(/^Couldn't record/);
+  expect(phone.calls).toEqual(['recording mode', 'prepare', 'stop', 'playback mode']);
+});
+
 test.each([
   ['Record', 'microphone'],
   ['Take photo', 'camera'],
@@ -88,6 +98,16 @@ test('a photo is stored as a small JPEG', async () => {
 });
 
 if (Platform.OS === 'android') {
+  test('clip art keeps its transparency', async () => {
+    jest
+      .mocked(launchCameraAsync)
+      .mockResolvedValue({ canceled: false, assets: [{ uri: 'boat.png' }] } as never);
+    const { save, file } = await openHarbour();
+    await press('Take photo');
+    await screen.findByLabelText('Picture for this word');
+    expect(await file((await save()).imageKey)).toBe('image/png: boat.png as png, 768x1024');
+  });
+
   test('the text and the photo come back after the app was closed behind the camera', async () => {
     jest.mocked(launchCameraAsync).mockReturnValue(new Promise(() => undefined));
     const { scope, save, file } = await openHarbour();
