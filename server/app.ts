@@ -1,8 +1,9 @@
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import * as z from 'zod/mini';
 
 import { LIMITS, MINUTE } from '../src/spelling/limits';
 import { signInRoutes, signOutRoute } from './accounts/routes';
@@ -18,10 +19,19 @@ import { addSecurityHeaders, serveWeb } from './web';
 
 export type AppOptions = Partial<Pick<Settings, 'trustedProxies' | 'allowedOrigins'>> & { webDir?: string };
 
+// Without a locale, a rule that has no message of its own says only "Invalid input".
+z.config(z.locales.en());
+
+/** Many clients name a type for a POST that has no body, such as a revoke, and Fastify would refuse it. */
+async function ignoreTypeOfEmptyBody({ headers }: FastifyRequest): Promise<void> {
+  if (!Number(headers['content-length']) && !headers['transfer-encoding']) delete headers['content-type'];
+}
+
 async function addApi(api: Router, context: Context): Promise<void> {
   api.setValidatorCompiler(validatorCompiler);
   // Answers belong to one account, and a device may serve several.
   api.addHook('onRequest', async (_, reply) => void reply.header('Cache-Control', 'no-store'));
+  api.addHook('onRequest', ignoreTypeOfEmptyBody);
   await api.register(rateLimit, { global: false });
   signInRoutes(api, context);
 

@@ -117,3 +117,17 @@ serverTest('guessing codes pauses that device, and not the class around it', asy
   );
   assert.deepEqual(imports, Array(30).fill(200));
 });
+
+serverTest('a revoke with no body works whatever type it names', async (server) => {
+  const user = await server.signUp();
+  const list = sample.list();
+  await user.push('lists', list);
+  for (const type of ['application/json', 'application/x-www-form-urlencoded']) {
+    const { code } = (await user.post('/shares', { listId: list.id })).body;
+    await server.call('POST', `/shares/${code}/revoke`, {
+      token: user.token,
+      headers: { 'content-type': type },
+    });
+    assert.equal((await user.get(`/shares/${code}`)).status, 404, type);
+  }
+});

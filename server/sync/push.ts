@@ -12,11 +12,27 @@ type Verdict = { result: PushResult; keep?: Row };
 /** Rows that passed their schema, and the results so far: a refusal for each of the others. */
 export type CheckedPush = { offers: Offer[]; results: PushResult[] };
 
+/** What a row's optional fields are when it leaves them out. Its schema drops those of other tables. */
+const LEFT_OUT = {
+  deletedAt: null,
+  weekLabel: null,
+  sourceShareCode: null,
+  phrase: null,
+  imageKey: null,
+  audioKey: null,
+  antonyms: [],
+  synonyms: [],
+  notes: null,
+  finishedAt: null,
+};
+
 export function checkPush(entries: Push['rows']): CheckedPush {
   const checked: CheckedPush = { offers: [], results: [] };
   for (const [index, entry] of entries.entries()) {
     const table = TABLES.find((name) => name === entry.table);
-    const parsed = table && (rowSchemas[table] as ZodMiniType<Row>).safeParse(entry.row);
+    const sent = entry.row as Partial<Row> | null;
+    const row = { ...LEFT_OUT, createdAt: sent?.updatedAt, ...sent };
+    const parsed = table && (rowSchemas[table] as ZodMiniType<Row>).safeParse(row);
     if (table && parsed?.success) {
       checked.offers.push({ index, table, row: parsed.data });
     } else {

@@ -8,8 +8,16 @@ import { HttpError } from '../errors';
 import { readChanges } from './pull';
 import { applyPush, checkPush } from './push';
 
+const since = z.union(
+  [
+    z.pipe(z.string().check(z.regex(/^\d{0,15}$/)), z.transform(Number)),
+    z.pipe(z.iso.datetime({ offset: true }), z.transform(Date.parse)),
+  ],
+  'since must be a time, in milliseconds or ISO 8601',
+);
+
 const pullQuery = z.object({
-  since: z._default(z.string().check(z.regex(/^\d{0,15}$/, 'since must be a time in milliseconds')), ''),
+  since: z._default(since, 0),
   mark: z.optional(historyMark),
 });
 
@@ -37,6 +45,6 @@ export function syncRoutes(app: Router, context: Context): void {
 
   app.get('/sync/pull', { schema: { querystring: pullQuery } }, async ({ caller, query }) => {
     await requireKnownMark(context, caller, query.mark);
-    return readChanges(context.store, caller, Number(query.since));
+    return readChanges(context.store, caller, query.since);
   });
 }

@@ -44,6 +44,35 @@ serverTest('rows of every table come back as they were pushed', async (server) =
   );
 });
 
+serverTest('optional fields may be left out, and a missing one is named', async (server) => {
+  const user = await server.signUp();
+  const list = sample.list();
+  const word = sample.word(list.id);
+  const only = (row: any, ...names: string[]) =>
+    Object.fromEntries(['id', 'updatedAt', ...names].map((name) => [name, row[name]]));
+  await user.push('lists', only(list, 'title', 'languageTag', 'version'));
+  const [, refusal] = await user.push(
+    'words',
+    only(word, 'listId', 'position', 'text', 'gradeLevel'),
+    only(word),
+  );
+  assert.deepEqual([...(await user.pullAll()).values()], [list, word]);
+  assert.equal(refusal.field, 'listId');
+  assert.match(refusal.message, /expected string/);
+});
+
+serverTest('a pull can start from an ISO 8601 time', async (server) => {
+  const user = await server.signUp();
+  await user.push('lists', sample.list());
+  server.clock.now += DAY;
+  await user.push('lists', sample.list({ title: 'Later' }));
+  const { body } = await user.get(`/sync/pull?since=${new Date(START + 1000).toISOString()}`);
+  assert.deepEqual(
+    body.rows.map(({ row }: any) => row.title),
+    ['Later'],
+  );
+});
+
 serverTest('the last write wins in any order, and a tie goes the same way', async (server) => {
   const list = sample.list();
   const newer = edited(list, { title: 'Newer' });
