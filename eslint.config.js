@@ -55,6 +55,18 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
+    files: ['e2e/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'CallExpression[callee.property.name=reload][arguments.length=0]',
+          message: 'Use app.reload(screen), which waits for the address.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/**', 'server/**'],
     ignores: tests,
     rules: { 'import/no-restricted-paths': ['error', { zones }] },

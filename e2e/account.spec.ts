@@ -57,7 +57,7 @@ test('the sign-in form explains each refusal and keeps what was typed', async ({
   await expect(app.text(/^Synced at/)).toBeVisible();
   await expectAccessible(page);
 
-  await page.reload();
+  await app.reload('Settings');
   await expect(app.text(email)).toBeVisible();
   await expect(app.text(/^Synced at/)).toBeVisible();
 });

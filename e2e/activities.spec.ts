@@ -213,7 +213,7 @@ test('Back leads to the chooser and then the list, and still works after a reloa
   await app.chooseProfile('Ana');
   await app.button('Alphabetize').click();
   await expect(tiles(app)).toHaveCount(3);
-  await page.reload();
+  await app.reload('Game');
   await expect(tiles(app)).toHaveCount(3);
   await app.button('Back').click();
   await expect(app.button('Matching')).toBeVisible();

@@ -34,7 +34,7 @@ test('acceptance 2: a word and a grade are all that a word needs', async ({ app,
   await app.button('Back').click();
   await expect(app.text('Grade 3 · 1 word')).toBeVisible();
   await expectAccessible(page);
-  await page.reload();
+  await app.reload('Lists');
   await expect(app.text('Grade 3 · 1 word')).toBeVisible();
 });
 
@@ -66,7 +66,7 @@ test('200 words typed without a pause arrive in order and survive a reload', asy
   await app.createList();
   await page.keyboard.type(words.map((word) => `${word}\n`).join(''));
   await expect(app.text(words[199])).toBeInViewport();
-  await page.reload();
+  await app.reload('List Editor');
   await expect(app.text(/^200 words ·/)).toBeVisible();
   expect(await app.allWords(200)).toEqual(words);
 });
@@ -105,7 +105,7 @@ test('a failed write says so and keeps the text @once', async ({ app, page }) =>
   await mend();
   await page.keyboard.press('Enter');
   await expect(app.words).toHaveText(['harbour', 'island']);
-  await page.reload();
+  await app.reload('List Editor');
   await expect(app.words).toHaveText(['harbour', 'island']);
 });
 

@@ -29,7 +29,7 @@ test('once loaded, the app reopens with its server gone, and has asked to keep i
   await server.stop();
   await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
 
-  await page.reload();
+  await app.reload('List Editor');
   await app.typeWords(['island']);
   await app.button('Study').click();
   await expect(app.text('harbour')).toBeVisible();
@@ -51,14 +51,14 @@ test('a new release runs from the next load, and is the one kept for offline use
   await app.startOffline();
   await app.createList({ words: ['harbour'] });
   await installed(page);
-  await page.reload();
+  await app.reload('List Editor');
 
   const worker = join(release, 'web', 'sw.js');
   appendFileSync(join(release, 'web', 'index.html'), '<meta name="release" content="next">');
   writeFileSync(worker, readFileSync(worker, 'utf8').replace(/revision:"\w+"/g, 'revision:"next"'));
   rmSync(`${worker}.gz`);
   const marker = page.locator('meta[name=release]');
-  await page.reload();
+  await app.reload('List Editor');
   await expect(marker).toBeAttached();
   const keptPages = () =>
     page.evaluate(async () => {
@@ -70,7 +70,7 @@ test('a new release runs from the next load, and is the one kept for offline use
   await expect.poll(keptPages, { timeout: 60_000 }).toEqual(['next']);
 
   await server.stop();
-  await page.reload();
+  await app.reload('List Editor');
   await expect(marker).toBeAttached();
   await expect(app.words).toHaveText(['harbour']);
   await page.close();

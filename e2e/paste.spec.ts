@@ -23,7 +23,7 @@ test('five actions take a pasted list from Lists to 20 saved words, and one undo
   await expect(app.field('Word')).toBeFocused();
   await app.button('Undo').click();
   await expect(app.text(/^0 words ·/)).toBeVisible();
-  await page.reload();
+  await app.reload('List Editor');
   await expect(app.text(/^0 words ·/)).toBeVisible();
 });
 

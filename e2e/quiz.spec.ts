@@ -99,7 +99,7 @@ test('a quiz resumes at the same word after a reload and after edits to the list
   await app.createList({ words: ['ant', 'bee', 'cow', 'dog'] });
   await app.startQuiz('Ana');
   await app.answer('ant');
-  await page.reload();
+  await app.reload('Quiz');
   await expect(app.text('2/4')).toBeVisible();
   await expect.poll(() => texts(page)).toContain('bee');
 
@@ -188,7 +188,7 @@ test('answers that could not be saved are reported and saved on a retry @once', 
   await mend();
   await app.button('Try again').click();
   await expect(app.text(/^Couldn't save/)).toBeHidden();
-  await page.reload();
+  await app.reload('Quiz');
   await expect(app.text('3/3')).toBeVisible();
 });
 

@@ -69,7 +69,7 @@ test('a take stops at 15 seconds, as a WAV file that survives a reload @once', a
   await expect(app.button('Play recording')).toBeVisible({ timeout: 40_000 });
   await saveWord(app);
 
-  await page.reload();
+  await app.reload('List Editor');
   await openWord(app, 'harbour');
   await app.button('Play recording').click();
   await expect.poll(() => played(page)).toMatchObject([{ state: 'playing' }]);

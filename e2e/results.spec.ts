@@ -102,7 +102,7 @@ test('an attempt keeps the words as they were asked, after an edit and a reload 
   await openResults(app, 'By student');
   await rows(app, 'attempt').click();
   await expect(rows(app, 'answer')).toHaveCount(2);
-  await page.reload();
+  await app.reload('Attempt');
   await expect(rows(app, 'answer')).toHaveText([/^colour/, /^grey.*No answer/]);
   await expect(page.getByRole('img', { name: 'Typed color: u is missing' })).toBeVisible();
   await expect(page.getByTestId('attempt-detail')).toContainText('0 of 2 right');

@@ -126,7 +126,7 @@ test('acceptance 10: a revoked code is no longer available, and earlier copies s
   await typeCode(recipient, code);
   await expect(recipient.button('Import list')).toBeVisible();
 
-  await app.page.reload();
+  await app.reload('Share');
   await expect(shareCodes(app)).toHaveText([code]);
   await app.button(`Revoke ${code}`).click();
   await app.button('Revoke code').click();

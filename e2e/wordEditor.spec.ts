@@ -52,7 +52,7 @@ test('every field is saved, and is there after a reload', async ({ app, page }) 
   await saveWord(app);
 
   await openWord(app, 'large');
-  await page.reload();
+  await app.reload('Word Editor');
   await expect(app.field('Phrase')).toHaveValue('A <b>large</b> ship.');
   await expect(app.radio('Grade 5')).toBeChecked();
   await expect(app.field('Antonyms')).toHaveValue('small, tiny, not big');
@@ -139,7 +139,7 @@ test('a photo is shrunk, turned upright, stripped of its location and shown in t
   await expectAccessible(page);
   await saveWord(app);
 
-  await page.reload();
+  await app.reload('List Editor');
   await app.startQuiz('Ana');
   await expect(picture(page)).toBeVisible();
   const stored = await sharp(await bytesAt(page, await picture(page).getAttribute('src'))).metadata();

@@ -2,6 +2,17 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 export type ListOptions = { title?: string; language?: string; grade?: string; words?: string[] };
 
+const ADDRESSES = {
+  Lists: /\d\/$/,
+  'List Editor': /\/lists\/[^/]+$/,
+  'Word Editor': /\/word(\/|$)/,
+  Quiz: /\/quiz\//,
+  Game: /\/activities\/[^/]+\/\w+$/,
+  Attempt: /\/results\/./,
+  Share: /\/share$/,
+  Settings: /\/settings$/,
+};
+
 /** The app as a user drives it: by roles and names. */
 export class App {
   constructor(readonly page: Page) {}
@@ -42,6 +53,13 @@ export class App {
       )
       .toBe(count);
     return [...seen];
+  }
+
+  /** The address changes a moment after the screen does, and a reload in between would open the screen before. */
+  async reload(screen: keyof typeof ADDRESSES): Promise<void> {
+    await expect(this.page).toHaveURL(ADDRESSES[screen]);
+    // eslint-disable-next-line no-restricted-syntax
+    await this.page.reload();
   }
 
   async startOffline(): Promise<void> {
