@@ -40,6 +40,7 @@ export async function simulate(server: TestServer, seed: number): Promise<Set<st
   const created = new Map<string, Row>();
   const everDeleted = new Set<string>();
   const wentWithParent = new Set<string>();
+  const droppedFiles = new Set<string>();
   const overwritten = new Set<string>();
   const acknowledged = new Map<string, number>();
   let lateRequests: (() => Promise<unknown>)[] = [];
@@ -114,6 +115,8 @@ export async function simulate(server: TestServer, seed: number): Promise<Set<st
     for (const [id, row] of before) {
       if (!after.has(id)) everDeleted.add(id);
       if (!after.has(id) || editOf(after.get(id)!) !== editOf(row)) overwritten.add(editOf(row));
+      const { imageKey } = row as Word;
+      if (imageKey && (after.get(id) as Word | undefined)?.imageKey !== imageKey) droppedFiles.add(imageKey);
       if (after.get(id)?.deletedAt === WITH_PARENT) wentWithParent.add(id);
     }
   }
@@ -204,6 +207,8 @@ export async function simulate(server: TestServer, seed: number): Promise<Set<st
     assert.deepEqual(await device.rows(LIVING), living, 'every device has what the server has');
     assert.equal((await device.rows('dirty = 1')).size, 0, 'nothing is left to push');
     for (const key of mediaKeysOf([...living.values()].filter((row) => 'imageKey' in row))) {
+      // A stale edit can name a picture that was dropped and purged before its device had fetched it.
+      if (droppedFiles.has(key) && !(await readMedia(newcomer.db, key))) continue;
       assert.ok(await readMedia(device.db, key), `picture ${key} has not arrived`);
     }
   }
