@@ -40,7 +40,7 @@ export async function simulate(server: TestServer, seed: number): Promise<Set<st
   const created = new Map<string, Row>();
   const everDeleted = new Set<string>();
   const wentWithParent = new Set<string>();
-  const droppedFiles = new Set<string>();
+  const purgedFiles = new Set<string>();
   const overwritten = new Set<string>();
   const acknowledged = new Map<string, number>();
   let lateRequests: (() => Promise<unknown>)[] = [];
@@ -115,8 +115,6 @@ export async function simulate(server: TestServer, seed: number): Promise<Set<st
     for (const [id, row] of before) {
       if (!after.has(id)) everDeleted.add(id);
       if (!after.has(id) || editOf(after.get(id)!) !== editOf(row)) overwritten.add(editOf(row));
-      const { imageKey } = row as Word;
-      if (imageKey && (after.get(id) as Word | undefined)?.imageKey !== imageKey) droppedFiles.add(imageKey);
       if (after.get(id)?.deletedAt === WITH_PARENT) wentWithParent.add(id);
     }
   }
@@ -157,6 +155,9 @@ export async function simulate(server: TestServer, seed: number): Promise<Set<st
     devices.push(device);
   }
 
+  const storedFiles = async () =>
+    (await server.store.selectFrom('media').select('key').execute()).map(({ key }) => key);
+
   async function settle() {
     stormy = false;
     // A parent that returns in one round has its children offered again in the next.
@@ -186,7 +187,10 @@ export async function simulate(server: TestServer, seed: number): Promise<Set<st
       if (restored) await settle();
       [lateRequests, restore, restored] = [[], undefined, false];
       server.clock.now += pick([10, 35, 400])! * DAY;
+      const files = await storedFiles();
       await purge(server.context);
+      const kept = await storedFiles();
+      for (const key of files) if (!kept.includes(key)) purgedFiles.add(key);
       for (const each of devices) await tidyDevice(each.db);
     } else if (!restore) {
       restore = await server.backUp();
@@ -208,7 +212,7 @@ export async function simulate(server: TestServer, seed: number): Promise<Set<st
     assert.equal((await device.rows('dirty = 1')).size, 0, 'nothing is left to push');
     for (const key of mediaKeysOf([...living.values()].filter((row) => 'imageKey' in row))) {
       // A stale edit can name a picture that was dropped and purged before its device had fetched it.
-      if (droppedFiles.has(key) && !(await readMedia(newcomer.db, key))) continue;
+      if (purgedFiles.has(key) && !(await readMedia(newcomer.db, key))) continue;
       assert.ok(await readMedia(device.db, key), `picture ${key} has not arrived`);
     }
   }
