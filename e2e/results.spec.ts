@@ -145,6 +145,11 @@ test('a long history unfolds, and a student is found among many', async ({ app, 
   await app.field('Search students').fill('zz');
   await expect(app.text('Nothing matches. Try fewer letters.')).toBeVisible();
   await app.field('Search students').fill('elo');
+  for (const width of [800, 400]) {
+    await page.setViewportSize({ width, height: 740 });
+    await expect(app.text(/^Choose a quiz score.*/)).toBeVisible({ visible: width === 800 });
+    await expect(app.field('Search students')).toHaveValue('elo');
+  }
   await expect(page.getByRole('radio')).toHaveText(['Élodie']);
   await app.radio('Élodie').click();
 

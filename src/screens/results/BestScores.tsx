@@ -27,7 +27,7 @@ function BestRows({ results, openId, onOpen }: Opening & { results: QuizResult[]
           testID="best-row"
           avatar={<Avatar name={best.profileName} colour={best.profileColour} />}
           title={best.profileName}
-          detail={day(best.finishedAt)}
+          details={[day(best.finishedAt)]}
           correct={best.correct}
           total={best.total}
           open={best.id === openId || undefined}

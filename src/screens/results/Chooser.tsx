@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, type View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -17,6 +17,9 @@ type Props = {
   choices: readonly Choice<string>[];
   value: string;
   onChange(value: string): void;
+  /** The search, or null while folded. The screen holds it, because a change of layout remounts this view. */
+  query: string | null;
+  onQuery(query: string | null): void;
 };
 
 const MOST_CHIPS = 4;
@@ -24,10 +27,16 @@ const MOST_CHIPS = 4;
 const folded = (text: string): string => withoutAccents(text.trim().toLowerCase());
 
 /** Chips for a family's few choices. A class's many fold away behind the chosen one, with a search. */
-export function Chooser({ label, searchLabel, choices, value, onChange }: Props): ReactElement {
+export function Chooser({
+  label,
+  searchLabel,
+  choices,
+  value,
+  onChange,
+  query,
+  onQuery,
+}: Props): ReactElement {
   const toggle = useRef<View>(null);
-  /** Null while folded. */
-  const [query, setQuery] = useState<string | null>(null);
   const caption = (
     <AppText variant="label" tone="secondary">
       {label}
@@ -49,7 +58,7 @@ export function Chooser({ label, searchLabel, choices, value, onChange }: Props)
   const Chevron = open ? ChevronUp : ChevronDown;
   const choose = (next: string): void => {
     onChange(next);
-    setQuery(null);
+    onQuery(null);
     toggle.current?.focus();
   };
   return (
@@ -58,7 +67,7 @@ export function Chooser({ label, searchLabel, choices, value, onChange }: Props)
         ref={toggle}
         aria-label={`${label}: ${chosen}`}
         aria-expanded={open}
-        onPress={() => setQuery(open ? null : '')}
+        onPress={() => onQuery(open ? null : '')}
         style={styles.toggle}
       >
         {caption}
@@ -76,7 +85,7 @@ export function Chooser({ label, searchLabel, choices, value, onChange }: Props)
             autoCorrect={false}
             value={query}
             error={found.length === 0 ? 'Nothing matches. Try fewer letters.' : null}
-            onChangeText={setQuery}
+            onChangeText={onQuery}
             onSubmitEditing={() => found[0] && choose(found[0].value)}
           />
           <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled" style={styles.found}>
@@ -89,9 +98,15 @@ export function Chooser({ label, searchLabel, choices, value, onChange }: Props)
 }
 
 const styles = StyleSheet.create({
-  few: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.s },
+  few: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    rowGap: space.xs,
+    paddingVertical: space.s,
+  },
   many: { gap: space.xs, paddingVertical: space.xs },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: space.m },
-  chosen: { flex: 1, textAlign: 'left' },
+  chosen: { flex: 1, minWidth: 0, textAlign: 'left' },
   found: { maxHeight: 270, marginBottom: space.s },
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -25,7 +25,9 @@ export function GrowingList<Item>({ read, empty, moreLabel, onMore, children }: 
       {({ rows, hasMore }) => (
         <>
           {rows.length === 0 ? (
-            <AppText tone="secondary">{empty}</AppText>
+            <AppText tone="secondary" style={styles.english}>
+              {empty}
+            </AppText>
           ) : (
             <View>{rows.map(children)}</View>
           )}
@@ -35,3 +37,6 @@ export function GrowingList<Item>({ read, empty, moreLabel, onMore, children }: 
     </Loaded>
   );
 }
+
+// The sentence may open with an Arabic name.
+const styles = StyleSheet.create({ english: { writingDirection: 'ltr' } });

@@ -37,6 +37,7 @@ function pick<Item extends { id: string }>(
 export function ResultsScreen({ navigation, route: { params } }: ScreenProps<'Results'>): ReactElement {
   const wide = useIsWide();
   const [chosen, setChosen] = useState<Choices>({ ...params, tab: params?.listId ? 'quiz' : 'student' });
+  const [query, setQuery] = useState<string | null>(null);
   const choose = (change: Partial<Choices>): void =>
     setChosen({ ...chosen, attemptId: undefined, ...change });
   const openId = (wide && chosen.attemptId) || null;
@@ -79,7 +80,10 @@ export function ResultsScreen({ navigation, route: { params } }: ScreenProps<'Re
           label="Results"
           choices={TABS}
           value={chosen.tab}
-          onChange={(tab) => choose({ tab })}
+          onChange={(tab) => {
+            choose({ tab });
+            setQuery(null);
+          }}
         />
       </HeaderCard>
       <Loaded reads={[useProfiles(), useLists(), useLastQuizzed()]}>
@@ -105,6 +109,8 @@ export function ResultsScreen({ navigation, route: { params } }: ScreenProps<'Re
                   searchLabel="Search students"
                   choices={profiles.map(({ id, name }) => ({ value: id, label: name }))}
                   value={profile.id}
+                  query={query}
+                  onQuery={setQuery}
                   onChange={(profileId) => choose({ profileId })}
                 />
                 <StudentHistory key={profile.id} profile={profile} openId={openId} onOpen={open} />
@@ -120,6 +126,8 @@ export function ResultsScreen({ navigation, route: { params } }: ScreenProps<'Re
                     label: listName(title, weekLabel),
                   }))}
                   value={list.id}
+                  query={query}
+                  onQuery={setQuery}
                   onChange={(listId) => choose({ listId })}
                 />
                 <BestScores

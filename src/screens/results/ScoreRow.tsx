@@ -9,7 +9,8 @@ import { percentScore } from '../../spelling/scores';
 type Props = {
   testID: string;
   title: string;
-  detail: string;
+  /** A line each, so that an Arabic title and an English date both keep their direction. */
+  details: string[];
   correct: number;
   total: number;
   avatar?: ReactNode;
@@ -18,10 +19,13 @@ type Props = {
   onPress?(): void;
 };
 
+/** Any larger, and the score would leave a phone no room for the name. */
+const SCORE_SCALE = 1.5;
+
 export function ScoreRow({
   testID,
   title,
-  detail,
+  details,
   correct,
   total,
   avatar,
@@ -40,13 +44,22 @@ export function ScoreRow({
         >
           {title}
         </AppText>
-        <AppText variant="caption" tone="secondary" numberOfLines={2} style={styles.start}>
-          {detail}
-        </AppText>
+        {details.map((detail, line) => (
+          <AppText key={line} variant="caption" tone="secondary" numberOfLines={2} style={styles.start}>
+            {detail}
+          </AppText>
+        ))}
       </View>
       <View style={styles.score}>
-        <AppText variant="subheading">{`${percentScore(correct, total)}%`}</AppText>
-        <AppText variant="caption" tone="secondary">{`${correct} of ${total}`}</AppText>
+        <AppText
+          variant="subheading"
+          maxFontSizeMultiplier={SCORE_SCALE}
+        >{`${percentScore(correct, total)}%`}</AppText>
+        <AppText
+          variant="caption"
+          tone="secondary"
+          maxFontSizeMultiplier={SCORE_SCALE}
+        >{`${correct} of ${total}`}</AppText>
       </View>
     </>
   );

@@ -40,7 +40,7 @@ export function StudentHistory({ profile: { id: profileId, name }, openId, onOpe
                   key={quiz.id}
                   testID="attempt-row"
                   title={listName(quiz.listTitle, quiz.weekLabel)}
-                  detail={dayAndTime(quiz.finishedAt)}
+                  details={[dayAndTime(quiz.finishedAt)]}
                   correct={quiz.correct}
                   total={quiz.total}
                   open={quiz.id === openId || undefined}
@@ -61,7 +61,7 @@ export function StudentHistory({ profile: { id: profileId, name }, openId, onOpe
                   key={game.id}
                   testID="activity-row"
                   title={ACTIVITY_NAMES[game.kind]}
-                  detail={`${day(game.finishedAt)} · ${listName(game.listTitle, game.weekLabel)}`}
+                  details={[listName(game.listTitle, game.weekLabel), day(game.finishedAt)]}
                   correct={game.score}
                   total={game.maxScore}
                 />
