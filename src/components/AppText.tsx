@@ -1,12 +1,13 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
+import { useScaledText } from '../lib/textScale';
 import { colours, typeStyles } from '../lib/theme';
 import { webProps } from '../lib/webProps';
 
 export type Tone = 'text' | 'secondary' | 'muted' | 'accentText' | 'onAccent' | 'error' | 'rightInk';
 
-type Props = TextProps & {
+type Props = Omit<TextProps, 'allowFontScaling'> & {
   variant?: keyof typeof typeStyles;
   tone?: Tone;
   centred?: boolean;
@@ -16,22 +17,36 @@ type Props = TextProps & {
   languageTag?: string;
 };
 
+const BAR_SCALE = 1.3;
+const MostScale = createContext<number | undefined>(undefined);
+
+/** Text in a bar that stays on the screen grows only a little, so that the content keeps its room. */
+export function BarText({ children }: { children: ReactNode }): ReactElement {
+  return <MostScale value={BAR_SCALE}>{children}</MostScale>;
+}
+
 export function AppText({
   variant = 'body',
   tone = 'text',
   centred,
   level,
   languageTag,
+  maxFontSizeMultiplier,
   style,
   ...rest
 }: Props): ReactElement {
+  const mostHere = use(MostScale);
+  const look = useScaledText(
+    [variants[variant], { color: colours[tone] }, centred && styles.centred, style],
+    maxFontSizeMultiplier ?? mostHere,
+  );
   return (
     <Text
       role={level && 'heading'}
       accessibilityLanguage={languageTag}
       {...webProps({ 'aria-level': level, lang: languageTag })}
       {...rest}
-      style={[variants[variant], { color: colours[tone] }, centred && styles.centred, style]}
+      {...look}
     />
   );
 }

@@ -10,7 +10,7 @@ type Props = { name: string; colour: string };
 export function Avatar({ name, colour }: Props): ReactElement {
   return (
     <View aria-hidden style={[styles.circle, { backgroundColor: colour }]}>
-      <AppText variant="subheading" allowFontScaling={false}>
+      <AppText variant="subheading" maxFontSizeMultiplier={1}>
         {letters(name)[0]?.toUpperCase()}
       </AppText>
     </View>

@@ -2,8 +2,9 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCramped } from '../lib/layout';
 import { colours } from '../lib/theme';
-import { AppText } from './AppText';
+import { AppText, BarText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 
@@ -15,22 +16,25 @@ const BackButton = memo(function BackButton({ onBack }: Pick<Props, 'onBack'>): 
 
 /** Back, a title, and at the far end whatever is passed as children. */
 export function BackHeader({ title, subtitle, onBack, children }: Props): ReactElement {
+  const lines = useIsCramped() ? 1 : 2;
   return (
     <Row>
-      <BackButton onBack={onBack} />
-      <View style={styles.titles}>
-        {title ? (
-          <AppText variant="subheading" level={1} numberOfLines={2} style={styles.start}>
-            {title}
-          </AppText>
-        ) : null}
-        {subtitle ? (
-          <AppText variant="caption" tone="secondary" numberOfLines={1} style={styles.start}>
-            {subtitle}
-          </AppText>
-        ) : null}
-      </View>
-      {children}
+      <BarText>
+        <BackButton onBack={onBack} />
+        <View style={styles.titles}>
+          {title ? (
+            <AppText variant="subheading" level={1} numberOfLines={lines} style={styles.start}>
+              {title}
+            </AppText>
+          ) : null}
+          {subtitle ? (
+            <AppText variant="caption" tone="secondary" numberOfLines={1} style={styles.start}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {children}
+      </BarText>
     </Row>
   );
 }

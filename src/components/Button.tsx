@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { colours, radius, space } from '../lib/theme';
+import { colours, space } from '../lib/theme';
 import { AppText } from './AppText';
 import { Tappable, type TappableProps } from './Tappable';
 
@@ -63,7 +63,8 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: 18,
     paddingVertical: space.xs,
-    borderRadius: radius.pill,
+    // A pill on one line, with corners that miss the text on more.
+    borderRadius: 28,
   },
   link: { minHeight: 44, gap: space.xs, paddingHorizontal: space.xs },
   label: { flexShrink: 1 },

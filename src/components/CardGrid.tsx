@@ -1,6 +1,7 @@
 import { Children, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useWidthForText } from '../lib/layout';
 import { space } from '../lib/theme';
 
 type Props = { children: ReactNode; minCardWidth?: number };
@@ -8,12 +9,13 @@ type Props = { children: ReactNode; minCardWidth?: number };
 /** As many equal columns as fit. */
 export function CardGrid({ children, minCardWidth = 290 }: Props): ReactElement {
   const [columns, setColumns] = useState(1);
+  const cardWidth = useWidthForText(minCardWidth);
   return (
     <View
       style={styles.grid}
       onLayout={({ nativeEvent: { layout } }) => {
         // A screen that is covered by another measures nothing on the web.
-        if (layout.width > 0) setColumns(Math.max(1, Math.floor(layout.width / minCardWidth)));
+        if (layout.width > 0) setColumns(Math.max(1, Math.floor(layout.width / cardWidth)));
       }}
     >
       {Children.map(

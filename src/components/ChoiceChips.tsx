@@ -1,7 +1,7 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { colours, radius, space } from '../lib/theme';
+import { colours, radius, space, TOUCH_TARGET } from '../lib/theme';
 import { webProps } from '../lib/webProps';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
@@ -20,7 +20,7 @@ type Props<Value> = {
   value: Value | null | undefined;
   onChange(value: Value): void;
   kind?: 'radio' | 'tab';
-  /** One line that scrolls sideways, in place of wrapping. */
+  /** For dense chips in a row: one line that scrolls sideways, in place of wrapping. */
   oneLine?: boolean;
   /** Round chips set close together, for labels of one or two letters. */
   dense?: boolean;
@@ -28,7 +28,15 @@ type Props<Value> = {
 };
 
 const ARROW_STEPS: Record<string, number> = { ArrowRight: 1, ArrowDown: 1, ArrowLeft: -1, ArrowUp: -1 };
-const SCROLL_MARGIN = 100;
+const DENSE_GAP = 2;
+const SHOWN_BEFORE_CHOSEN = 2;
+
+/** The gap at which a line of round chips ends in half a chip, which shows that it scrolls. */
+function gapForLine(width: number): number {
+  const room = width - TOUCH_TARGET / 2;
+  const whole = Math.floor(room / (TOUCH_TARGET + DENSE_GAP));
+  return whole > 0 ? Math.min(room / whole - TOUCH_TARGET, space.l) : DENSE_GAP;
+}
 
 /** Pills of which one is chosen. On a keyboard the group is one stop: arrows move, Space or Enter chooses. */
 export function ChoiceChips<Value extends string | number>({
@@ -43,13 +51,14 @@ export function ChoiceChips<Value extends string | number>({
 }: Props<Value>): ReactElement {
   const chips = useRef<(View | null)[]>([]);
   const scroller = useRef<ScrollView>(null);
+  const [gap, setGap] = useState(DENSE_GAP);
   const chosenAt = choices.findIndex((choice) => choice.value === value);
 
   const group = (
     <View
       role={kind === 'tab' ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      style={[styles.group, !oneLine && styles.wrap, dense && styles.denseGroup]}
+      style={[styles.group, dense && styles.denseGroup, oneLine ? { gap } : styles.wrap]}
     >
       {choices.map((choice, index) => {
         const chosen = index === chosenAt;
@@ -70,13 +79,6 @@ export function ChoiceChips<Value extends string | number>({
             }}
             keepsFocus={keepsFocus}
             onPress={() => onChange(choice.value)}
-            onLayout={
-              oneLine
-                ? ({ nativeEvent: { layout } }) => {
-                    if (chosen) scroller.current?.scrollTo({ x: layout.x - SCROLL_MARGIN, animated: false });
-                  }
-                : undefined
-            }
             style={[
               styles.chip,
               dense && styles.denseChip,
@@ -84,7 +86,12 @@ export function ChoiceChips<Value extends string | number>({
               choice.fill !== undefined && { backgroundColor: choice.fill },
             ]}
           >
-            <AppText variant="strong" tone={choice.fill ? 'text' : chosen ? 'accentText' : 'secondary'}>
+            <AppText
+              variant="strong"
+              style={styles.text}
+              maxFontSizeMultiplier={choice.fill ? 1 : dense ? 1.6 : undefined}
+              tone={choice.fill ? 'text' : chosen ? 'accentText' : 'secondary'}
+            >
               {choice.label}
             </AppText>
           </Tappable>
@@ -99,6 +106,14 @@ export function ChoiceChips<Value extends string | number>({
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A screen that is covered by another measures nothing on the web.
+        if (layout.width > 0) setGap(gapForLine(layout.width));
+      }}
+      onContentSizeChange={(width) => {
+        const x = (Math.max(chosenAt - SHOWN_BEFORE_CHOSEN, 0) * (width + gap)) / choices.length;
+        scroller.current?.scrollTo({ x, animated: false });
+      }}
       style={styles.scroller}
     >
       {group}
@@ -111,17 +126,21 @@ export function ChoiceChips<Value extends string | number>({
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', gap: 6, flexShrink: 1 },
   wrap: { flexWrap: 'wrap' },
-  scroller: { flexGrow: 0 },
+  // Its width must not follow the chips, whose gap follows its width.
+  scroller: { flex: 1 },
   chip: {
     alignItems: 'center',
     maxWidth: '100%',
     paddingHorizontal: space.m - 1,
-    borderRadius: radius.pill,
+    paddingVertical: space.s,
+    // A pill on one line, and a card whose corners miss the text on more.
+    borderRadius: radius.large,
     borderWidth: 2,
     borderColor: 'transparent',
     backgroundColor: colours.field,
   },
-  denseGroup: { gap: 2 },
-  denseChip: { paddingHorizontal: space.xs },
+  denseGroup: { gap: DENSE_GAP },
+  denseChip: { paddingHorizontal: 0, paddingVertical: 0 },
+  text: { maxWidth: '100%' },
   chosen: { borderColor: colours.accent, backgroundColor: colours.accentTint },
 });

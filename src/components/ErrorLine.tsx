@@ -17,4 +17,10 @@ export function ErrorLine({ message, id }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ line: { minHeight: typeStyles.caption.lineHeight } });
+const styles = StyleSheet.create({
+  line: {
+    minHeight: typeStyles.caption.lineHeight,
+    // The message is English even when it opens with an Arabic word.
+    writingDirection: 'ltr',
+  },
+});

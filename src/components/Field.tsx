@@ -1,9 +1,10 @@
 import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { useScaledText } from '../lib/textScale';
 import { colours, faces, radius, space } from '../lib/theme';
 import { webProps } from '../lib/webProps';
-import { AppText } from './AppText';
+import { AppText, BarText } from './AppText';
 import { ErrorLine } from './ErrorLine';
 import { Row } from './Row';
 
@@ -20,6 +21,12 @@ export type FieldProps = TextInputProps & {
   beside?: ReactNode;
 };
 
+/** A field that shares its row still has to show a whole word. */
+const MOST_SCALE_BESIDE = 1.5;
+
+/** Phones do this unasked. */
+const growsWithText = webProps({ fieldSizing: 'content' });
+
 export function Field({
   label,
   hideLabel,
@@ -34,6 +41,17 @@ export function Field({
 }: FieldProps): ReactElement {
   const errorId = useId();
   const [focused, setFocused] = useState(false);
+  const look = useScaledText(
+    [
+      styles.input,
+      input.multiline && growsWithText,
+      languageTag !== undefined && styles.spelling,
+      focused && styles.focused,
+      Boolean(error) && styles.invalid,
+      style,
+    ],
+    beside ? MOST_SCALE_BESIDE : undefined,
+  );
   return (
     <View style={styles.field}>
       {!hideLabel && (
@@ -60,15 +78,9 @@ export function Field({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[
-            styles.input,
-            languageTag !== undefined && styles.spelling,
-            focused && styles.focused,
-            Boolean(error) && styles.invalid,
-            style,
-          ]}
+          {...look}
         />
-        {beside}
+        <BarText>{beside}</BarText>
       </Row>
       <ErrorLine id={errorId} message={error} />
     </View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useIsWide } from '../lib/layout';
+import { useIsCramped, useIsWide } from '../lib/layout';
 import { LIMITS } from '../spelling/limits';
 import { gradeName, gradeSymbol } from '../spelling/wording';
 import { AppText } from './AppText';
@@ -16,9 +16,11 @@ const GRADES = Array.from({ length: LIMITS.topGrade + 1 }, (_, grade) => ({
 }));
 
 export function GradePicker({ value, onChange }: Props): ReactElement {
+  const wide = useIsWide();
+  const cramped = useIsCramped();
   return (
     <Row>
-      <AppText variant="label" tone="secondary">
+      <AppText variant="label" tone="secondary" maxFontSizeMultiplier={1.3}>
         Grade
       </AppText>
       <ChoiceChips
@@ -26,7 +28,7 @@ export function GradePicker({ value, onChange }: Props): ReactElement {
         choices={GRADES}
         value={value}
         onChange={onChange}
-        oneLine={!useIsWide()}
+        oneLine={!wide || cramped}
         dense
         keepsFocus
       />

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsWide } from '../lib/layout';
+import { useIsCramped, useIsWide } from '../lib/layout';
 import { colours, radius, shadow, space } from '../lib/theme';
 import { AppText } from './AppText';
 import { Row } from './Row';
@@ -11,7 +11,7 @@ type Props = { title: string; children?: ReactNode };
 /** The top of each section of the rail: a heavy title, with its buttons or chips. */
 export function HeaderCard({ title, children }: Props): ReactElement {
   return (
-    <View style={[styles.card, useIsWide() && styles.roomy]}>
+    <View style={[styles.card, useIsWide() && styles.roomy, useIsCramped() && styles.low]}>
       <Row wrap style={styles.row}>
         <AppText variant="title" level={1}>
           {title}
@@ -31,5 +31,6 @@ const styles = StyleSheet.create({
     backgroundColor: colours.card,
   },
   roomy: { marginTop: space.s, padding: space.xl },
+  low: { marginTop: 0, paddingVertical: space.s },
   row: { justifyContent: 'space-between', rowGap: space.m },
 });

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { colours, faces, space } from '../lib/theme';
+import { useTextScale } from '../lib/textScale';
+import { colours, space } from '../lib/theme';
 import { markLetters, type LetterMark, type MarkedLetter } from '../spelling/alignment';
 import { isRightToLeft } from '../spelling/languages';
 import { AppText } from './AppText';
@@ -27,6 +28,7 @@ function describe({ mark, expected, typed }: MarkedLetter): string[] {
 
 /** What was typed above the right spelling, a letter a column. Each fault has a sign as well as a colour. */
 export function LetterComparison({ word, typed, languageTag, compact }: Props): ReactElement {
+  const scale = useTextScale();
   if (typed === '') {
     return (
       <AppText variant="caption" tone="secondary">
@@ -35,8 +37,8 @@ export function LetterComparison({ word, typed, languageTag, compact }: Props): 
     );
   }
   const columns = markLetters(word, typed, languageTag);
-  const fitted = columns.length <= MOST_FITTED;
-  const letter = [styles.letter, (compact || columns.length > MOST_LARGE) && styles.smallLetter];
+  const fitted = columns.length * scale <= MOST_FITTED;
+  const letter = [styles.letter, (compact || columns.length * scale > MOST_LARGE) && styles.smallLetter];
   const legend = FAULTS.filter((fault) => columns.some(({ mark }) => mark === fault));
   return (
     <View
@@ -49,7 +51,7 @@ export function LetterComparison({ word, typed, languageTag, compact }: Props): 
         style={[
           styles.columns,
           isRightToLeft(languageTag) && styles.rightToLeft,
-          fitted && { maxWidth: columns.length * WIDEST_COLUMN },
+          fitted && { maxWidth: columns.length * WIDEST_COLUMN * scale },
         ]}
       >
         {columns.map(({ mark, expected, typed: given }, index) => (
@@ -58,9 +60,23 @@ export function LetterComparison({ word, typed, languageTag, compact }: Props): 
             testID={`letter-${mark}`}
             style={[styles.column, fitted && styles.fitted, mark !== 'right' && styles.marked]}
           >
-            <Text style={[letter, mark !== 'right' && given !== '' && styles.fault]}>{shown(given)}</Text>
-            <Text style={styles.sign}>{SIGNS[mark]}</Text>
-            <Text style={[letter, mark !== 'right' && expected !== '' && styles.fix]}>{shown(expected)}</Text>
+            <AppText
+              variant="word"
+              centred
+              style={[letter, mark !== 'right' && given !== '' && styles.fault]}
+            >
+              {shown(given)}
+            </AppText>
+            <AppText variant="subheading" tone="error" centred style={styles.sign}>
+              {SIGNS[mark]}
+            </AppText>
+            <AppText
+              variant="word"
+              centred
+              style={[letter, mark !== 'right' && expected !== '' && styles.fix]}
+            >
+              {shown(expected)}
+            </AppText>
           </View>
         ))}
       </View>
@@ -85,9 +101,9 @@ const styles = StyleSheet.create({
   },
   fitted: { flexGrow: 1, minWidth: 16 },
   marked: { borderColor: colours.error },
-  letter: { ...faces.spelling, color: colours.text, fontSize: 22, lineHeight: 34, textAlign: 'center' },
+  letter: { fontSize: 22, lineHeight: 34 },
   smallLetter: { fontSize: 17, lineHeight: 26 },
-  sign: { ...faces.heavy, color: colours.error, fontSize: 16, lineHeight: 16, textAlign: 'center' },
+  sign: { fontSize: 16, lineHeight: 16 },
   fault: { backgroundColor: colours.wrong },
   fix: { backgroundColor: colours.right },
 });

@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCramped } from '../lib/layout';
 import { colours, radius, shadow, space } from '../lib/theme';
 import { AppText } from './AppText';
 import { Mascot } from './Mascot';
 import type { Mood } from './mascotShapes';
+import { Row } from './Row';
 
 type Props = {
   title: string;
@@ -20,18 +22,20 @@ type Props = {
 export function MascotSays({ title, detail, large, mood, children }: Props): ReactElement {
   return (
     <View style={styles.stage}>
-      <View style={styles.bubble}>
-        <View style={styles.tail} />
-        <AppText variant={large ? 'score' : 'heading'} level={2} centred>
-          {title}
-        </AppText>
-        {detail !== undefined && (
-          <AppText tone="secondary" centred>
-            {detail}
+      <Row style={styles.line}>
+        <View style={styles.bubble}>
+          <View style={styles.tail} />
+          <AppText variant={large ? 'score' : 'heading'} level={2} centred>
+            {title}
           </AppText>
-        )}
-      </View>
-      <Mascot size={140} mood={mood} />
+          {detail !== undefined && (
+            <AppText tone="secondary" centred>
+              {detail}
+            </AppText>
+          )}
+        </View>
+      </Row>
+      <Mascot size={useIsCramped() ? 72 : 140} mood={mood} />
       {children}
     </View>
   );
@@ -45,8 +49,10 @@ const styles = StyleSheet.create({
     gap: space.l,
     paddingVertical: space.l,
   },
+  line: { alignSelf: 'stretch', justifyContent: 'center' },
   bubble: {
     ...shadow,
+    flexShrink: 1,
     minWidth: 180,
     maxWidth: 440,
     gap: space.xs,

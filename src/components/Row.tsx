@@ -11,5 +11,5 @@ export function Row({ wrap, style, ...rest }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
-  wrap: { flexWrap: 'wrap' },
+  wrap: { flexWrap: 'wrap', maxWidth: '100%' },
 });

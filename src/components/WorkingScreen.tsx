@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsWide } from '../lib/layout';
+import { useIsWide, useWidthForText } from '../lib/layout';
 import { space } from '../lib/theme';
 import { AppText } from './AppText';
 import { BackHeader } from './BackHeader';
@@ -44,6 +44,7 @@ export function WorkingScreen({
   scrolls,
 }: Props): ReactElement {
   const wide = useIsWide();
+  const actionWidth = useWidthForText(210);
   return (
     <Page
       scrolls={scrolls}
@@ -59,7 +60,7 @@ export function WorkingScreen({
     >
       {notices}
       <View style={[styles.cards, wide && styles.sideBySide]}>
-        <Card style={wide ? styles.actionColumn : styles.actionRow}>{actions}</Card>
+        <Card style={wide ? { width: actionWidth } : styles.actionRow}>{actions}</Card>
         <Card style={[styles.content, wide ? styles.wideContent : styles.narrowContent]}>{children}</Card>
       </View>
     </Page>
@@ -69,7 +70,6 @@ export function WorkingScreen({
 const styles = StyleSheet.create({
   cards: { flexGrow: 1, gap: space.m },
   sideBySide: { flexDirection: 'row' },
-  actionColumn: { width: 210 },
   actionRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

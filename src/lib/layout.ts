@@ -1,11 +1,18 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 
+import { useTextScale } from './textScale';
+
+/** Widens a width to suit the user's text size. Half of it is taken to be text, and half margins and icons. */
+export function useWidthForText(width: number): number {
+  return (width * (1 + useTextScale())) / 2;
+}
+
 const WIDE_FROM = 720;
 
 /** Whether the live window has room for the rail, with list and detail side by side. */
 export function useIsWide(): boolean {
-  return useWindowDimensions().width >= WIDE_FROM;
+  return useWindowDimensions().width >= useWidthForText(WIDE_FROM);
 }
 
 const CRAMPED_BELOW = 440;

@@ -2,12 +2,13 @@ import { Platform } from 'react-native';
 
 export type DomEvent = { key: string; preventDefault(): void };
 
-/** Props that only react-native-web should get, most of which React Native's types do not know. */
+/** Props and styles that only react-native-web should get, most of which React Native's types do not know. */
 type WebProps = {
   onMouseDown?: (event: DomEvent) => void;
   onKeyDown?: (event: DomEvent) => void;
   tabIndex?: 0 | -1;
   activeThumbColor?: string;
+  fieldSizing?: 'content';
   lang?: string;
   dir?: 'ltr' | 'rtl' | 'auto';
   'aria-current'?: 'page';

@@ -92,7 +92,7 @@ export function LetterGrid({ puzzle, search, cellSize, languageTag, onTap }: Pro
                   <AppText
                     variant="word"
                     centred
-                    allowFontScaling={false}
+                    maxFontSizeMultiplier={1}
                     languageTag={languageTag}
                     style={type}
                   >

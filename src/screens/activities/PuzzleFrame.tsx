@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { AppText, BarText } from '../../components/AppText';
 import { WorkingScreen } from '../../components/WorkingScreen';
 import { useIsWide } from '../../lib/layout';
 import { ACTIVITY_NAMES } from '../../spelling/activityNames';
@@ -78,7 +78,7 @@ export function PuzzleFrame({
         </>
       }
       footer={
-        <>
+        <BarText>
           <GameLeaveGuard unsaved={turn.started || outcomes.length > 0} />
           <FeedbackBar feedback={feedback} languageTag={turn.languageTag}>
             {finished ? (
@@ -87,7 +87,7 @@ export function PuzzleFrame({
               check && <CheckButton {...check} />
             )}
           </FeedbackBar>
-        </>
+        </BarText>
       }
     >
       {children}

@@ -36,7 +36,7 @@ export const ListActions = memo(function ListActions({ listId, empty }: Props): 
           style={[styles.tile, disabled && styles.disabled]}
         >
           <Icon size={20} color={disabled ? colours.muted : colours.accentText} />
-          <AppText variant="label" tone={disabled ? 'muted' : 'accentText'}>
+          <AppText variant="label" maxFontSizeMultiplier={1.3} tone={disabled ? 'muted' : 'accentText'}>
             {label}
           </AppText>
         </Tappable>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { useTextScale } from '../../lib/textScale';
 import { space } from '../../lib/theme';
 import { isRightToLeft } from '../../spelling/languages';
 import type { Word } from '../../spelling/model';
@@ -11,10 +12,13 @@ type Props = { word: Word; languageTag: string };
 
 /** Past this length a word takes both of the row's lines, in smaller type. */
 const LONG_WORD = 17;
+/** Without it the line runs the way of “Grade”, and a long phrase loses its start instead of its end. */
+const RIGHT_TO_LEFT_MARK = '\u200f';
 
 export function WordLabel({ word, languageTag }: Props): ReactElement {
-  const long = word.text.length > LONG_WORD;
-  const side = isRightToLeft(languageTag) ? styles.right : styles.left;
+  const long = word.text.length * useTextScale() > LONG_WORD;
+  const rightToLeft = isRightToLeft(languageTag);
+  const side = rightToLeft ? styles.right : styles.left;
   const facts = [
     gradeName(word.gradeLevel),
     word.imageKey && 'picture',
@@ -34,7 +38,7 @@ export function WordLabel({ word, languageTag }: Props): ReactElement {
       </AppText>
       {!long && (
         <AppText variant="caption" tone="muted" numberOfLines={1} style={side}>
-          {facts.filter(Boolean).join(' · ')}
+          {(rightToLeft ? RIGHT_TO_LEFT_MARK : '') + facts.filter(Boolean).join(' · ')}
         </AppText>
       )}
     </View>

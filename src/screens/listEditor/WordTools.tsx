@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { AppText, BarText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { colours, space } from '../../lib/theme';
@@ -25,27 +25,29 @@ export const WordTools = memo(function WordTools({
   const navigation = useNavigation();
   return (
     <Row wrap style={styles.tools}>
-      {reordering ? (
-        <AppText variant="caption" tone="secondary" style={styles.hint}>
-          Drag a handle, or use the arrows.
-        </AppText>
-      ) : (
-        <>
-          <Button variant="link" label="Paste a list" onPress={() => onPaste('')} />
-          <Button
-            variant="link"
-            label="Add word"
-            onPress={() => navigation.navigate('WordEditor', { listId })}
-          />
-        </>
-      )}
-      <Button
-        variant="link"
-        label={reordering ? 'Done' : 'Reorder'}
-        disabled={!canReorder && !reordering}
-        onPress={() => onReorder(!reordering)}
-        style={styles.last}
-      />
+      <BarText>
+        {reordering ? (
+          <AppText variant="caption" tone="secondary" style={styles.hint}>
+            Drag a handle, or use the arrows.
+          </AppText>
+        ) : (
+          <>
+            <Button variant="link" label="Paste a list" onPress={() => onPaste('')} />
+            <Button
+              variant="link"
+              label="Add word"
+              onPress={() => navigation.navigate('WordEditor', { listId })}
+            />
+          </>
+        )}
+        <Button
+          variant="link"
+          label={reordering ? 'Done' : 'Reorder'}
+          disabled={!canReorder && !reordering}
+          onPress={() => onReorder(!reordering)}
+          style={styles.last}
+        />
+      </BarText>
     </Row>
   );
 });

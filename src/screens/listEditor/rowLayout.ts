@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useTextScale } from '../../lib/textScale';
 import { colours, space } from '../../lib/theme';
 
 const ROW_HEIGHT = 54;
@@ -12,7 +13,7 @@ export type RowLayout = {
 
 /** Rows of one known height let a list of 1,000 words jump to its end without measuring them. */
 export function useRowLayout(rightToLeft: boolean): RowLayout {
-  const length = Math.ceil(ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale));
+  const length = Math.ceil(ROW_HEIGHT * useTextScale());
   return useMemo(
     () => ({
       style: [styles.row, rightToLeft && styles.mirrored, { height: length }],

@@ -63,7 +63,7 @@ export function ProfileCard({
     <Card style={[styles.card, editable && styles.roomForButtons]}>
       <Tappable aria-label={name} onPress={onChoose} style={styles.face}>
         <Avatar name={name} colour={colour} />
-        <AppText variant="subheading" style={styles.name}>
+        <AppText variant="subheading" maxFontSizeMultiplier={editable ? 1.4 : undefined} style={styles.name}>
           {name}
         </AppText>
       </Tappable>
@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     padding: space.l,
     borderRadius: radius.card,
   },
-  name: { flex: 1, textAlign: 'left' },
+  name: { flex: 1, minWidth: 0, textAlign: 'left' },
 });

@@ -42,7 +42,7 @@ export function Feedback({ step, word, languageTag, onEvent }: Props): ReactElem
         )}
         {step.kind === 'wrong' && (
           <View testID="feedback" style={[styles.panel, styles.wrong]}>
-            <Row style={styles.verdict}>
+            <Row wrap style={styles.verdict}>
               <View style={styles.grow}>
                 <AppText variant="label" tone="error">
                   Not quite. It is spelled
@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     backgroundColor: colours.errorTint,
   },
   verdict: { alignItems: 'flex-start' },
-  grow: { flex: 1 },
+  grow: { flexGrow: 1, maxWidth: '100%' },
   spelling: { flexShrink: 1, maxWidth: '100%', fontSize: 28, lineHeight: 40, textAlign: 'left' },
   start: { alignSelf: 'flex-start' },
 });

@@ -77,7 +77,7 @@ export function QuestionView({
       actions={<ListenControls word={word} languageTag={languageTag} audible={audible} onHear={hear} />}
     >
       <View style={styles.column}>
-        {picture ? picture(roomy ? 200 : 110) : roomy && mascot}
+        {picture ? !(cramped && step.kind === 'wrong') && picture(roomy ? 200 : 110) : roomy && mascot}
         <AnswerField step={step} languageTag={languageTag} accentKeys={accentKeys} onEvent={onEvent} />
         <Feedback step={step} word={word} languageTag={languageTag} onEvent={onEvent} />
         {!wide && !cramped && !picture && step.kind !== 'wrong' && mascot}

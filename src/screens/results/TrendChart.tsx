@@ -45,7 +45,7 @@ export function TrendChart({ points }: Props): ReactElement {
               key={percent}
               variant="caption"
               tone="muted"
-              allowFontScaling={false}
+              maxFontSizeMultiplier={1}
             >{`${percent}%`}</AppText>
           ))}
         </View>

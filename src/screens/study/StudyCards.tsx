@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { WordImage } from '../../components/WordImage';
 import { WorkingScreen } from '../../components/WorkingScreen';
-import { useIsWide } from '../../lib/layout';
+import { useIsCramped, useIsWide } from '../../lib/layout';
 import { space } from '../../lib/theme';
 import type { SpellingList, Word } from '../../spelling/model';
 import { DefinitionPanel } from '../definitions/DefinitionPanel';
@@ -33,6 +33,7 @@ export function StudyCards({
   onLeave,
 }: Props): ReactElement {
   const wide = useIsWide();
+  const cramped = useIsCramped();
   const narrator = useNarrator(languageTag);
   // Sync can change the list meanwhile: stay with the word, or with its place if it has gone.
   const found = words.findIndex(({ id }) => id === place.id);
@@ -61,7 +62,7 @@ export function StudyCards({
             disabled={!narrator.canSay(word)}
             onPress={() => narrator.say(word)}
           />
-          <View style={[styles.steps, wide ? styles.stepsAtFoot : styles.stepsInRow]}>
+          <View style={[styles.steps, wide ? !cramped && styles.stepsAtFoot : styles.stepsInRow]}>
             <Button
               variant="secondary"
               label="Previous"
@@ -83,7 +84,13 @@ export function StudyCards({
           {word.text}
         </AppText>
         {word.phrase !== null && (
-          <AppText variant="word" tone="secondary" centred languageTag={languageTag}>
+          <AppText
+            variant="word"
+            maxFontSizeMultiplier={1.6}
+            tone="secondary"
+            centred
+            languageTag={languageTag}
+          >
             {word.phrase}
           </AppText>
         )}
@@ -98,6 +105,6 @@ export function StudyCards({
 const styles = StyleSheet.create({
   steps: { gap: space.s },
   stepsAtFoot: { marginTop: 'auto' },
-  stepsInRow: { flexDirection: 'row', flexGrow: 1, flexBasis: 240 },
-  half: { flex: 1 },
+  stepsInRow: { flexDirection: 'row', flexWrap: 'wrap', flexGrow: 1, flexBasis: 240 },
+  half: { flexGrow: 1, minWidth: '40%' },
 });

@@ -57,7 +57,7 @@ export function Whiteboard({ wordId }: Props): ReactElement {
 
   return (
     <View role="group" aria-label="Whiteboard" style={styles.whiteboard}>
-      <Row>
+      <Row wrap style={styles.tools}>
         <AppText variant="caption" tone="secondary" style={styles.hint}>
           Write it here
         </AppText>
@@ -106,5 +106,6 @@ const styles = StyleSheet.create({
     backgroundColor: colours.page,
   },
   board: { flexGrow: 1, justifyContent: 'center', padding: space.m },
-  hint: { flex: 1 },
+  tools: { justifyContent: 'flex-end', rowGap: 0 },
+  hint: { flexGrow: 1 },
 });

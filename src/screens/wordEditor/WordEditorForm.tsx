@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { BarText } from '../../components/AppText';
 import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -68,17 +69,19 @@ export function WordEditorForm({ list, words, word, onClose, onNext }: Props): R
           <Notice kind="error" message={editor.saveError} />
           {!editor.unsaved && <Notice message={lastSaved && `Saved “${lastSaved}”`} />}
           <Row wrap style={styles.buttons}>
-            <Button
-              variant="secondary"
-              label="Save & next"
-              onPress={() => void save('next')}
-              style={wide ? styles.wideButton : styles.narrowButton}
-            />
-            <Button
-              label="Save"
-              onPress={() => void save('close')}
-              style={wide ? styles.wideButton : styles.narrowButton}
-            />
+            <BarText>
+              <Button
+                variant="secondary"
+                label="Save & next"
+                onPress={() => void save('next')}
+                style={wide ? styles.wideButton : styles.narrowButton}
+              />
+              <Button
+                label="Save"
+                onPress={() => void save('close')}
+                style={wide ? styles.wideButton : styles.narrowButton}
+              />
+            </BarText>
           </Row>
         </>
       }
