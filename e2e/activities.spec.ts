@@ -60,6 +60,7 @@ test('the largest grid fits 320 wide, zooms to full-size targets and survives a 
   const grid = await gridLetters(app);
   expect(grid).toHaveLength(15 * 15);
   for (const corner of [0, 14]) await expect(cells(app).nth(corner)).toBeInViewport({ ratio: 0.95 });
+  await expect(cells(app).first()).toHaveCSS('width', '21px');
   await findWord(app, 'yacht');
 
   await app.button('Bigger').click();

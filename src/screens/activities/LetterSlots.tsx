@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Tappable } from '../../components/Tappable';
-import { colours, space } from '../../lib/theme';
+import { colours, space, TOUCH_TARGET } from '../../lib/theme';
+import { usesLatinScript } from '../../spelling/languages';
 import { clueFor } from '../../spelling/puzzles/hideWord';
 import type { LetterPuzzle } from '../../spelling/puzzles/puzzle';
 import { useMeasuredWidth } from './useMeasuredWidth';
@@ -25,7 +26,9 @@ export function LetterSlots({ puzzle, texts, languageTag, onTakeBack }: Props): 
   const [width, onLayout] = useMeasuredWidth();
   const clue = useMemo(() => clueFor(word, languageTag), [word, languageTag]);
   const minWidth = Math.min(Math.max(Math.floor(width / pattern.length) - GAP, NARROWEST), WIDEST);
-  const type = { fontSize: Math.min(minWidth + 1, 36) };
+  // Latin letters are narrower than their type size. Arabic ones, standing alone, are wider.
+  const fontSize = Math.min(Math.max(usesLatinScript(languageTag) ? minWidth + 1 : minWidth * 0.75, 18), 36);
+  const type = { fontSize, lineHeight: Math.round(fontSize * 1.5) };
   const parts = pattern.map((fixed, at) => {
     const slot = pattern.slice(0, at).filter((part) => part === null).length;
     return fixed === null ? { slot, text: texts[slot] ?? null } : { slot: null, text: fixed };
@@ -76,6 +79,11 @@ export function LetterSlots({ puzzle, texts, languageTag, onTakeBack }: Props): 
 const styles = StyleSheet.create({
   stack: { gap: space.m },
   word: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: GAP },
-  place: { minHeight: 56, justifyContent: 'center', borderBottomWidth: 3, borderColor: 'transparent' },
+  place: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    borderBottomWidth: 3,
+    borderColor: 'transparent',
+  },
   gap: { borderColor: colours.accent, backgroundColor: colours.field },
 });

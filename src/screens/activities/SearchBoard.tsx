@@ -9,6 +9,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { useIsWide } from '../../lib/layout';
+import { useTextScale } from '../../lib/textScale';
 import { colours, radius, space, TOUCH_TARGET } from '../../lib/theme';
 import type { SearchPuzzle } from '../../spelling/puzzles/puzzle';
 import { NEW_SEARCH, showWord, tapCell, type Search } from '../../spelling/puzzles/searching';
@@ -23,9 +24,15 @@ type Props = { puzzle: SearchPuzzle; turn: Turn };
 
 const LARGEST_CELL = 60;
 const ZOOMED_CELL = 48;
+/** The letters follow the cells, not the text size, so a reader who needs large text starts zoomed. */
+const ZOOMED_FROM_SCALE = 1.5;
+/** A grid whose cells would be smaller than this takes a phone's margins as well. */
+const SMALL_CELL = 24;
+/** The page's margin and the card's border. */
+const MARGIN = space.m + 1;
 /** The header, the feedback and the card's padding in a wide window. */
 const HEIGHT_AROUND_GRID = 230;
-const LEAST_GRID_HEIGHT = 300;
+const LEAST_GRID_HEIGHT = 360;
 
 function feedbackOn({ cells, words }: SearchPuzzle, { settled, picked, last }: Search): Feedback {
   const latest = settled[settled.length - 1];
@@ -48,10 +55,12 @@ function feedbackOn({ cells, words }: SearchPuzzle, { settled, picked, last }: S
 export function SearchBoard({ puzzle, turn }: Props): ReactElement {
   const { languageTag } = turn;
   const [search, setSearch] = useState(NEW_SEARCH);
-  const [zoomWanted, setZoomWanted] = useState(false);
+  const [zoomWanted, setZoomWanted] = useState(useTextScale() >= ZOOMED_FROM_SCALE);
   const [width, onLayout] = useMeasuredWidth();
   const wide = useIsWide();
-  const height = Math.max(useWindowDimensions().height - HEIGHT_AROUND_GRID, LEAST_GRID_HEIGHT);
+  const window = useWindowDimensions();
+  const tight = window.width - 2 * MARGIN < puzzle.size * SMALL_CELL;
+  const height = Math.max(window.height - HEIGHT_AROUND_GRID, LEAST_GRID_HEIGHT);
 
   // The whole grid is shown first, for searching. Zooming makes its cells large enough for any finger.
   const fitted = Math.min(Math.floor(Math.min(width, height) / puzzle.size), LARGEST_CELL);
@@ -114,7 +123,7 @@ export function SearchBoard({ puzzle, turn }: Props): ReactElement {
         languageTag={languageTag}
         testID="grid-stage"
         onLayout={onLayout}
-        style={!wide && styles.edgeToEdge}
+        style={!wide && (tight ? styles.acrossScreen : styles.acrossCard)}
       >
         {width > 0 && (
           <LetterGrid
@@ -135,5 +144,6 @@ const styles = StyleSheet.create({
   flowing: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   chip: { maxWidth: '100%', gap: space.xs, paddingHorizontal: space.xs, borderRadius: radius.control },
   word: { flexShrink: 1, fontSize: 18, lineHeight: 28 },
-  edgeToEdge: { marginHorizontal: -space.m },
+  acrossCard: { marginHorizontal: -space.m },
+  acrossScreen: { marginHorizontal: -(space.m + MARGIN), backgroundColor: colours.card },
 });

@@ -8,7 +8,7 @@ import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { useAction } from '../../components/useAction';
 import { colours, radius, space } from '../../lib/theme';
-import { languageName } from '../../spelling/languages';
+import { isRightToLeft, languageName } from '../../spelling/languages';
 import type { Snapshot } from '../../spelling/sharing';
 import { counted } from '../../spelling/wording';
 
@@ -38,7 +38,7 @@ export function SharePreview({ snapshot, onImport, onCancel }: Props): ReactElem
       <AppText variant="caption" tone="secondary">
         {summary(snapshot)}
       </AppText>
-      <Row wrap>
+      <Row wrap style={isRightToLeft(list.languageTag) && styles.rightToLeft}>
         {words.slice(0, WORDS_SHOWN).map((word, index) => (
           <AppText key={index} variant="word" languageTag={list.languageTag} style={styles.word}>
             {word.text}
@@ -56,6 +56,7 @@ export function SharePreview({ snapshot, onImport, onCancel }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
+  rightToLeft: { flexDirection: 'row-reverse' },
   word: {
     overflow: 'hidden',
     maxWidth: '100%',
