@@ -1,4 +1,5 @@
 const compiledPackages = [
+  'character-entities',
   '(jest-)?react-native',
   '@react-native',
   'expo',
@@ -12,13 +13,15 @@ const compiledPackages = [
   'standard-navigation',
 ];
 
+const transformIgnorePatterns = [`/node_modules/(?!(${compiledPackages.join('|')}))`];
+
 /** Screens (`*.test.tsx`) run once under each phone's preset. */
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/src/**/*.test.tsx'],
   setupFiles: ['<rootDir>/test/phoneSetup.js'],
-  transformIgnorePatterns: [`/node_modules/(?!(${compiledPackages.join('|')}))`],
+  transformIgnorePatterns,
   moduleNameMapper: {
     '^react-native-draggable-flatlist$':
       '<rootDir>/node_modules/react-native-draggable-flatlist/src/index.tsx',
@@ -32,6 +35,7 @@ module.exports = {
     {
       displayName: 'rules',
       testEnvironment: 'node',
+      transformIgnorePatterns,
       testMatch: ['<rootDir>/src/**/*.test.ts'],
       // Sync is tested against the real server, by `npm run test:server`.
       testPathIgnorePatterns: ['<rootDir>/src/sync/'],

@@ -16,9 +16,11 @@ export function splitCells(line: string, delimiter: string): string[] {
       .replace(/^\||\|$/g, '')
       .split('|');
   if (!line.includes('"')) return line.split(delimiter);
-  const { data, errors } = Papa.parse<string[]>(line.split(`${delimiter} "`).join(`${delimiter}"`), {
-    delimiter,
-  });
+  // People type a space before an opening quote, which CSV does not allow.
+  const strict = line.replace(/"[^"]*"| (?=")/g, (match, at: number) =>
+    match === ' ' && line[at - 1] === delimiter ? '' : match,
+  );
+  const { data, errors } = Papa.parse<string[]>(strict, { delimiter });
   return (errors.length === 0 && data[0]) || line.split(delimiter);
 }
 

@@ -18,7 +18,7 @@ export type Role = 'word' | 'phrase' | 'grade' | 'number' | 'other';
 /** Enough rows and columns to tell what a table holds. */
 const SAMPLE = 50;
 
-function roleNamed(cell: string): Role | undefined {
+export function roleNamed(cell: string): Role | undefined {
   const words = plainWords(cell);
   if (words.length === 0) return /[#№]/.test(cell) ? 'number' : undefined;
   if (words.length > 4) return undefined;

@@ -23,3 +23,6 @@ export function readGrade(cell: string): number | undefined {
   const ordinal = ORDINALS.indexOf(plain(cell).replace(/ grade$/, '')) + 1;
   return fields.gradeLevel.safeParse(ordinal > 0 ? ordinal : numberIn(cell)).data;
 }
+
+/** A Year is a grade in Australia and one above it in England, so its number is kept and the preview says so. */
+export const namesYear = (text: string): boolean => /\b(?:year|yr|y ?\d)/i.test(text);

@@ -7,6 +7,10 @@ export type Entry = PastedWord & {
   /** It has a number or a bullet, or sits in a table. */
   marked?: boolean;
   number?: number;
+  /** Its grade was given as a school year. */
+  fromYear?: boolean;
+  /** It is kept, but stands where a title would. */
+  mayBeTitle?: boolean;
   /** Why it would be skipped, if the rest of the list turns out to look different. */
   doubt?: string;
 };

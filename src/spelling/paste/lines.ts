@@ -1,18 +1,24 @@
 import { withoutInvisibles } from '../text';
 import { type Line, REASONS, type Row } from './items';
+import { withBreaksRestored } from './lostBreaks';
+import { withoutMarkup } from './markup';
+import { withPlainMarkers } from './oddMarkers';
 import { endsSentence, isWordPart, runsOf, startsSmall, tokens } from './shape';
 
 /** Emoji and the boxes and ticks of a worksheet. */
-const PICTURES = /[\u2600-\u27bf\u2b00-\u2bff\u{1f000}-\u{1faff}][\ufe0f\u200d]*/gu;
+const PICTURES = / ?(?:[\u2600-\u27bf\u2b00-\u2bff\u{1f000}-\u{1faff}][\ufe0f\u200d]* ?)+/gu;
 
 /** Takes away what only styles a line: email quoting, emphasis, pictures and space to write in. */
 function undecorated(text: string): string {
+  // A picture parts two words, but not two halves of a sentence.
+  const gap = endsSentence(text.replace(PICTURES, '').trimEnd()) ? ' ' : '  ';
   return text
     .replace(/[^\S\t]/g, ' ')
     .replace(/^[> ]+/, '')
     .replace(/(\d)\ufe0f?\u20e3/g, '$1. ')
-    .replace(PICTURES, (_, at: number) => (at === 0 ? '• ' : '  '))
+    .replace(PICTURES, (_, at: number) => (at === 0 ? '• ' : gap))
     .replace(/\*\*|~~/g, '')
+    .replace(/([」』】》）])(?=[「『【《（])/g, '$1、')
     .replace(/\.{4,}|…{2,}/g, '___');
 }
 
@@ -56,22 +62,14 @@ function withSentencesRejoined(lines: Line[]): Line[] {
 
 /** "knee, knock," and then "knife and knot." are one list. */
 function withListsRejoined(lines: Line[]): Line[] {
+  const breaksOff = (text: string): boolean =>
+    text.includes(', ') && /(?:,|[^,] and) *$/.test(text.slice(-20));
   const carriesList = (a: Line, b: Line): boolean =>
-    a.text.trimEnd().endsWith(',') &&
-    a.text.includes(', ') &&
+    breaksOff(a.text) &&
     carriesOn(b) &&
-    endsSentence(b.text) &&
-    !b.text.includes('"');
+    !/["\d]/.test(b.text) &&
+    (endsSentence(b.text) || / and\b/.test(b.text));
   return runsOf(lines, carriesList).map(joined);
-}
-
-/** "a)", "B.", "iv." and the "o" that Word gives for a hollow bullet. */
-const LETTER_MARKER = /^ *(?:\(?(?:[a-z]|[ivx]{2,4})[.)]\s+|o(?:\t| {2}))(?=\S)/i;
-
-/** One such line alone may be a word, such as "T. rex". */
-function withLettersAsBullets(lines: Line[]): Line[] {
-  if (lines.filter(({ text }) => LETTER_MARKER.test(text)).length < 2) return lines;
-  return lines.map((line) => ({ ...line, text: line.text.replace(LETTER_MARKER, '• ') }));
 }
 
 /** A spreadsheet quotes a cell that holds a line break. */
@@ -85,7 +83,7 @@ const CHAT_STAMP = /^\[?\d[\d/.,:\s]{8,24}(?:[ap]\.?m\.?)?[\d/., ]{0,12}(?:\]| -
 export function splitLines(text: string): (Line | Row)[] {
   const lines: (Line | Row)[] = [];
   let afterBlank = true;
-  const unbroken = withoutInvisibles(text)
+  const unbroken = withoutInvisibles(withoutMarkup(text))
     .replace(/\r\n|[\r\v\f\x85\u2028\u2029]/g, '\n')
     .replace(CELL_WITH_BREAK, (_, start: string, end: string) => `${start} ${end.replace(/\n/g, ' ')}`);
   for (const raw of unbroken.split('\n')) {
@@ -94,8 +92,8 @@ export function splitLines(text: string): (Line | Row)[] {
     const blank = !isWordPart(raw);
     const stamp = CHAT_STAMP.exec(raw)?.[0] ?? '';
     if (stamp) lines.push({ text: '', afterBlank: true, items: [{ text: stamp, reason: REASONS.name }] });
-    if (!blank) lines.push({ text: undecorated(raw.slice(stamp.length)), afterBlank });
+    if (!blank) lines.push(...withBreaksRestored({ text: undecorated(raw.slice(stamp.length)), afterBlank }));
     afterBlank = blank;
   }
-  return withListsRejoined(withSentencesRejoined(withLettersAsBullets(lines)));
+  return withListsRejoined(withSentencesRejoined(withPlainMarkers(lines)));
 }

@@ -6,7 +6,7 @@ export type Segment = { text: string; marked: boolean; number?: number };
 
 /** "1.", "2)", "(3)", "#4", "5 -" or a bare "6", at the start or after a gap. Not "1.5", "10:30" or "3-D". */
 const NUMBER =
-  /(^|[\s,;|、，،])[(（[#]?(\p{Nd}{1,4})(?:( ?(?:\.\)|\.-|[.)）\]:、．]|[,;](?=\p{L})|[-–](?=\s|\p{L}{2})))(?!\p{Nd})|(?=[\s|]|$))/gu;
+  /(^|[\s,;|、，،\u3040-\u9fff])[(（[#]?(\p{Nd}{1,4})(?:( ?(?:\.\)|\.-|[.)）\]:、．]|[,;](?=\p{L})|\/(?=\s)|[-–](?=\s|\p{L}{2})))(?!\p{Nd})|(?=[\s|]|$))/gu;
 const BULLETS = /[•·●○◦▪▫■□▢‣⁃►▶▸→⇒①-⑳\uf000-\uf0ff]/;
 const OPENING_BULLET = /^(?:[-–—+] ?|\* |\[[ xX]?\] ?|\( ?\) ?){1,3}/;
 

@@ -50,7 +50,9 @@ export function courtesyNotice(text: string): Notice | undefined {
   if (opensWith(words, known.THANKS) && (addressed || known.THANKS.has(words.join(' ')))) {
     return { reason: REASONS.signOff, sure: addressed };
   }
-  return known.HONORIFICS.has(words[0] ?? '') && words.length > 1 ? sure(REASONS.name) : undefined;
+  return known.HONORIFICS.has(words[0] ?? '') && words.length > 1 && !text.includes('/')
+    ? sure(REASONS.name)
+    : undefined;
 }
 
 function titleNotice(text: string, words: string[], size: number): Notice | undefined {
@@ -61,7 +63,7 @@ function titleNotice(text: string, words: string[], size: number): Notice | unde
   if (hasDigits(text) && (size > 1 || words.some(isTitleWord))) return sure(REASONS.title);
   if (known.STOCK_PHRASE.test(phrase)) return { reason: REASONS.title, sure: size > 2 || !startsSmall(text) };
   const namesList = words.some((word) => known.LIST_NAMES.has(word));
-  if (startsSmall(text)) return size === 2 && words[1] === 'words' ? unsure(REASONS.title) : undefined;
+  if (startsSmall(text)) return size > 1 && words.includes('words') ? unsure(REASONS.title) : undefined;
   if (size > LONGEST_TITLE || !words.some(isTitleWord)) return undefined;
   return { reason: REASONS.title, sure: size > 2 || (size === 2 && (namesList || words.every(isTitleWord))) };
 }

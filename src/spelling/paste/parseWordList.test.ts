@@ -47,8 +47,31 @@ describe('skipped text', () => {
     ['Apollo 11', [{ text: 'Apollo 11' }]],
     ['Look, Say, Cover', [{ text: 'Look' }, { text: 'Say' }, { text: 'Cover' }]],
     ['Harbour: A place for ships.', [{ text: 'Harbour', phrase: 'A place for ships.' }]],
+    ['I a to in is it', ['I', 'a', 'to', 'in', 'is', 'it'].map((text) => ({ text }))],
     ['a'.repeat(50), [{ text: 'a'.repeat(50) }]],
   ])('restores %s', (text, words) => expect(restoreSkipped(text, 'en')).toStrictEqual(words));
+});
+
+describe('guesses that the preview must mention', () => {
+  it.each([
+    ['Word\tYear\nson\t3', true],
+    ['Word\tLevel\nson\tY3', true],
+    ['son (Year 3)', true],
+    ['Year 4 list\nWord\tGrade\nyear\t3', false],
+  ])('a year as a grade in %j', (text, yearsAsGrades) => {
+    expect(parseWordList(text, 'en')).toMatchObject({ words: [{ gradeLevel: 3 }], yearsAsGrades });
+  });
+
+  it.each([
+    ['Animals\nzebra\ngiraffe', 'Animals'],
+    ['North Sea\nboat\ncoat', 'North Sea'],
+    ['Wednesday\nbecause\nfriend', undefined],
+    ['Egypt\nmyth\ngym\nCyprus\nhymn', undefined],
+    ['Zebra\nGiraffe\nLion', undefined],
+  ])('a first word that may be a title in %j', (text, possibleTitle) => {
+    const list = parseWordList(text, 'en');
+    expect([texts(list.words), list.possibleTitle]).toEqual([text.split('\n'), possibleTitle]);
+  });
 });
 
 describe('splitting at spaces', () => {
@@ -66,6 +89,7 @@ describe('splitting at spaces', () => {
       skipped: [],
       splitAtSpaces,
       canSplitAtSpaces,
+      yearsAsGrades: false,
     });
   });
 });
@@ -99,6 +123,10 @@ describe('limits', () => {
     'a - ',
     '|',
     '• ',
+    '<p ',
+    '<style>',
+    '&#',
+    '[a](http:',
   ])('gets through a paste made of %j', (unit) => {
     const text = `a${unit.repeat(30_000 / unit.length)}a`;
     expect(parseWordList(text, 'en').words.length).toBeLessThan(5);

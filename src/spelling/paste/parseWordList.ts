@@ -9,7 +9,7 @@ import { splitAtMarkers } from './markers';
 import { readLine } from './readLine';
 import { hasLetters, isSentence, isWordPart, tokens } from './shape';
 import { bareWord, expand } from './shorthand';
-import { applySpaces, guessSplitAtSpaces, isSplittable } from './spaces';
+import { applySpaces, guessSplitAtSpaces, isSplittable, LONGEST_ENTRY, withRunsOfWords } from './spaces';
 import { readTables } from './tables';
 import { conjunctions } from './vocabulary';
 
@@ -24,6 +24,10 @@ export type ParsedList = {
   /** What was applied: the option if it was given, and otherwise a guess. */
   splitAtSpaces: boolean;
   canSplitAtSpaces: boolean;
+  /** Whether a school year, such as "Year 3", was taken as a grade. */
+  yearsAsGrades: boolean;
+  /** A word that may be the list's title instead. */
+  possibleTitle?: string;
 };
 
 const TOO_MANY_WORDS = `A list can have at most ${LIMITS.wordsPerList.toLocaleString('en')} words. Paste a shorter one.`;
@@ -95,10 +99,17 @@ export function parseWordList(
 ): ParsedList {
   const message = refusal(text);
   if (message) throw new RuleError(message);
-  const items = readItems(text, languageTag);
+  const items = withRunsOfWords(readItems(text, languageTag));
   const canSplitAtSpaces = items.some(isSplittable);
   const splitAtSpaces = options.splitAtSpaces ?? guessSplitAtSpaces(items);
-  return { ...collect(applySpaces(items, splitAtSpaces)), splitAtSpaces, canSplitAtSpaces };
+  const entries = items.filter(isEntry);
+  return {
+    ...collect(applySpaces(items, splitAtSpaces)),
+    splitAtSpaces,
+    canSplitAtSpaces,
+    yearsAsGrades: entries.some(({ fromYear }) => fromYear),
+    possibleTitle: entries.find(({ mayBeTitle }) => mayBeTitle)?.text,
+  };
 }
 
 /** The entries to add when the user overrules a skip. One may be too long, and is left for the user to edit. */
@@ -107,7 +118,9 @@ export function restoreSkipped(text: string, languageTag: string): PastedWord[] 
   if (entry && isEntry(entry) && entry.phrase && others.length === 0) {
     return [{ text: bareWord(entry.text), phrase: tidyLine(entry.phrase) }];
   }
-  const parts = isSentence(text) ? [text] : splitAtCommas(text);
+  const parts = isSentence(text)
+    ? [text]
+    : splitAtCommas(text).flatMap((part) => (tokens(part).length > LONGEST_ENTRY ? tokens(part) : part));
   const texts = parts.map(bareWord).filter(hasLetters);
   return [...new Set(texts)].map((word) => ({ text: word }));
 }

@@ -1,8 +1,18 @@
 import { splitAtGaps } from './cells';
 import { type Entry, isEntry, type Item, REASONS } from './items';
 import { splitAtMarkers } from './markers';
-import { isAddress, isTitleWord, noticeFor } from './notices';
-import { type Context, listIn, readAfterLeadIn, readList, readPiece, size, skip } from './runningList';
+import { isAddress, isDate, isTitleWord, noticeFor } from './notices';
+import {
+  type Context,
+  isAbbreviation,
+  listIn,
+  readAfterLeadIn,
+  readList,
+  readPiece,
+  size,
+  skip,
+  withStopsAsCommas,
+} from './runningList';
 import {
   endsSentence,
   hasDigits,
@@ -16,10 +26,11 @@ import {
   UNSPACED_SCRIPT,
   usesWord,
 } from './shape';
-import { ABBREVIATIONS, FORM_FIELDS, PRACTICE_STEPS, WEEKDAYS } from './vocabulary';
+import { FORM_FIELDS, LINKING_WORDS, PRACTICE_STEPS, WEEKDAYS } from './vocabulary';
 
 const MOST_LABELS = 3;
-const LABEL_END = /[:：](?!\/\/|\d)| [-–—=] |—| [-–](?=\p{Lu})|[-–] (?=\p{Lu})|=/u;
+const LABEL_END =
+  /[:：](?!\/\/|\d)| [-–—=~] |—| [-–](?=\p{Lu})|[-–] (?=\p{Lu})|(?:[-=]>|→)(?= \p{Lu}\S* \S+ \S)|=/u;
 
 function looksLikeLabel(text: string): boolean {
   const words = plainWords(text);
@@ -40,16 +51,34 @@ function readLabelled({ text, left, right, colon }: Sides, context: Context): It
   const [first, second] = items.filter(isEntry);
   // "Week 3 - Long vowels" is all title, but "Bonus: February" has a word.
   const wordy = hasDigits(left) || size(right) > 1;
-  const isSubtitle = !second && !first?.marked && wordy && (!startsSmall(right) || !colon);
-  if (!first || isSubtitle) return skip(text, noticeFor(text)?.reason ?? REASONS.title);
+  const namesTopic = size(right) > 1 && plainWords(right).some(isTitleWord);
+  const isSubtitle = !second && !first?.marked && wordy && (!startsSmall(right) || !colon || namesTopic);
+  if (!first || isSubtitle || (!second && isDate(right)))
+    return skip(text, noticeFor(text)?.reason ?? REASONS.title);
   return [...skip(left, REASONS.label), ...items];
 }
 
 /** Whether an unknown left side names a group: "Nouns: cat", "red: cat, dog" or "ai - rain, wait". */
 function namesGroup({ left, right, colon }: Sides, list: string[] | undefined, context: Context): boolean {
-  if (!list) return colon && !context.marked && !startsSmall(left) && startsSmall(right) && size(right) === 1;
+  if (!list) {
+    // A meaning has small words in it, and a run of spellings seldom does.
+    const loose =
+      size(right) > 2 && !endsSentence(right) && !plainWords(right).some((word) => LINKING_WORDS.has(word));
+    return (
+      colon && !context.marked && !startsSmall(left) && startsSmall(right) && (size(right) === 1 || loose)
+    );
+  }
   const isPattern = isMostly(list, (word) => plain(word).includes(plainWords(left)[0] ?? ''));
   return !context.numbered && (colon || isPattern || !startsSmall(left));
+}
+
+/** The words after a label, unless their commas are those of the left side's sentence or meaning. */
+function listOnRight({ left, right, colon }: Sides, context: Context): string[] | undefined {
+  const parts = listIn(right, context.conjunctions) ?? [];
+  const isProse = startsCapital(right) && isSentence(right) && parts.some((part) => size(part) > 1);
+  if (isProse && (startsSmall(left) || usesWord(right, left))) return undefined;
+  const longest = colon && !startsSmall(left) && startsSmall(right) ? 2 : 1;
+  return isMostly(parts, (part) => size(part) <= longest) ? parts : undefined;
 }
 
 /** A label and its words, or a word and what is said about it. */
@@ -61,25 +90,36 @@ function readSides(sides: Sides, context: Context): Item[] {
   if (!hasLetters(right)) {
     return marked && !isLabel ? readPiece(left, marked) : skip(text, isField ? REASONS.label : REASONS.title);
   }
-  const parts = listIn(right, context.conjunctions);
-  const list = parts && isMostly(parts, (part) => size(part) === 1) ? parts : undefined;
+  // "hope + ing = hoping" shows how its last word is made.
+  if (left.includes('+') && size(right) === 1)
+    return [...skip(left, REASONS.note), ...readPiece(right, marked)];
+  const list = listOnRight(sides, context);
   const pair: Entry = { text: left, phrase: right, marked };
   const illustrates = !list && size(left) <= 3 && usesWord(right, left);
   if (illustrates && (!isLabel || (size(left) === 1 && isSentence(right)))) return [pair];
-  if (isField) return skip(text, REASONS.label);
+  // "Topic: volcano, lava" has words, and "Pattern: ai, ay" has none.
+  const holdsWords =
+    list?.every((part) => startsSmall(part) && size(part) === 1) &&
+    isMostly(list, (part) => part.length > 3 && !part.includes('-'));
+  if (isField && !holdsWords) return skip(text, REASONS.label);
   if (isLabel || namesGroup(sides, list, context)) return readLabelled(sides, context);
-  if (!list && (size(right) > 1 || UNSPACED_SCRIPT.test(right))) {
+  if (
+    !list &&
+    (size(right) > 1 || (startsCapital(right) && endsSentence(right)) || UNSPACED_SCRIPT.test(right))
+  ) {
     return [startsCapital(left) && !marked ? { ...pair, doubt: REASONS.sentence } : pair];
   }
   // "happy - happily" and "do not - don't" are two forms to learn. "chien - dog" is a word and a gloss.
-  const opening = /['’]/.test(right) ? 1 : 3;
+  const opening = /['’]/.test(right) ? 1 : left.length > 3 ? 3 : 2;
   const related = !list && plain(left).slice(0, opening) === plain(right).slice(0, opening);
   return [...readPiece(left, marked), ...(related ? readPiece(right, marked) : skip(right, REASONS.note))];
 }
 
 /** "harbour The boat is in the harbour.", and the test script "harbour. The boat is in the harbour. harbour". */
 function wordThenSentence(text: string, marked: boolean): Entry | undefined {
-  const [, word = '', rest = ''] = /^([^\s.]{1,40})[.,]? (["“¿¡]?\p{Lu}.*)$/u.exec(text) ?? [];
+  const [, word = '', rest = ''] = /^([^\s.]{1,40})(?:[.,]? |-)(["“¿¡]?\p{Lu}.*)$/u.exec(text) ?? [];
+  // In "New York: We flew to New York." the word goes on to the colon.
+  if (/^(?:\S+ ){0,2}\S+(?::| [-–—=]) /.test(rest.slice(0, 120)) && startsCapital(word)) return undefined;
   const phrase = rest.replace(/([.!?]) (\S{1,41})$/, (end, stop: string, last: string) =>
     plain(last) === plain(word) ? stop : end,
   );
@@ -95,9 +135,7 @@ function sentencesIn(text: string): string[] {
           .slice(Math.max(0, at - 8), at)
           .split(' ')
           .at(-1) ?? '';
-      return before.length < 2 || !hasLetters(before) || ABBREVIATIONS.has(plain(before))
-        ? gap
-        : `${gap.trim()}\n`;
+      return isAbbreviation(before) ? gap : `${gap.trim()}\n`;
     })
     .split('\n');
 }
@@ -107,7 +145,10 @@ function readClause(text: string, context: Context): Item[] {
   const whole = listIn(text, context.conjunctions);
   const left = text.slice(0, end?.index);
   const dashesList =
-    whole && text.split(/ [-–—] /).length > 2 && !looksLikeLabel(left) && !whole.some(isSentence);
+    whole &&
+    text.split(/ [-–—] /).length > 2 &&
+    !looksLikeLabel(left) &&
+    !whole.some((part) => isSentence(part) || size(part) > 3);
   if (end && !dashesList && !/\([^)]*$/.test(left.slice(-80))) {
     const right = text.slice(end.index + end[0].length).trim();
     return hasLetters(left)
@@ -119,9 +160,14 @@ function readClause(text: string, context: Context): Item[] {
   );
 }
 
-function readCell(text: string, context: Context): Item[] {
-  const pair = wordThenSentence(text, context.marked);
-  if (pair) return [pair];
+/** How a test's script gives each word. */
+const ANNOUNCED = /^(?:spelling \w+: )?the word is:? (\S{1,42})$/i;
+
+function readCell(cell: string, context: Context): Item[] {
+  const announced = ANNOUNCED.exec(cell)?.[1];
+  const entry = announced ? { text: announced, marked: true } : wordThenSentence(cell, context.marked);
+  if (entry) return [entry];
+  const text = withStopsAsCommas(cell);
   const [first = '', ...more] = sentencesIn(text);
   const opening = readClause(first, context);
   if (more.length === 0) return opening;
@@ -154,7 +200,7 @@ function readSegments(line: string, outer: Context): Item[] {
 
 /** A line that says what it is, whatever words are in it. */
 function wholeLineReason(text: string): string | undefined {
-  if (/^(?:#{1,6} |```)/.test(text)) return REASONS.title;
+  if (/^(?:#{1,6} |```|[-=]{3}.*\S \S.*[-=]{3}$)/.test(text.slice(0, 200))) return REASONS.title;
   if (/^sep=.$/.test(text)) return REASONS.label;
   const words = plainWords(text);
   if (PRACTICE_STEPS.test(words.join(' ')) && words.length <= 8 && !startsSmall(text)) return REASONS.header;

@@ -1,3 +1,4 @@
+import schoolLists from '../../../test/fixtures/school-lists.json';
 import pastedLists from '../cases/pasted-lists.json';
 import { parseWordList } from './parseWordList';
 
@@ -19,6 +20,8 @@ function reads(kind, cases) {
 it.each(pastedLists)('$why', ({ text, languageTag, words }) => {
   expect(parseWordList(text, languageTag).words).toStrictEqual(words);
 });
+
+reads('lists of every kind', schoolLists);
 
 reads('emails and messages', [
   ['Dear parents, the words are light, night and sight. Thank you!', 'light|night|sight'],

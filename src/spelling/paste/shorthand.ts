@@ -1,5 +1,5 @@
 import { tidyLine, tidyWord } from '../text';
-import { readGrade } from './grades';
+import { namesYear, readGrade } from './grades';
 import { type Entry, type Item, REASONS } from './items';
 import { hasLetters, isWordPart, plain, tokens, usesWord } from './shape';
 import { ABBREVIATIONS, GRAMMAR_NOTES } from './vocabulary';
@@ -39,21 +39,27 @@ function formsOf(before: string, inside: string, after: string): string[] | unde
   return ['', ...parts].map((part) => stem + part.replace(/-/g, '') + after);
 }
 
-/** "eight/eighth" is two words, and so is "amigo/a". */
+/** "eight/eighth" is two words, and so are "walk/ed" and "amigo/a". */
 function alternatives(text: string): string[] {
   const [first = '', ...others] = text.split('/');
   if (/\d\/\d/.test(text)) return [text];
   return [
     first,
-    ...others.map((other) =>
-      /^as?$/.test(other) && /..os?$/.test(first.slice(-4)) ? first.replace(/os?$/, other) : other,
-    ),
+    ...others.map((other) => {
+      if (first.length > 2 && /^(?:-\p{L}{1,5}|s|ed|ing|ly)$/u.test(other) && !first.startsWith('-'))
+        return first + other.replace('-', '');
+      return /^as?$/.test(other) && /..os?$/.test(first.slice(-4)) ? first.replace(/os?$/, other) : other;
+    }),
   ];
 }
 
 /** Turns an entry as it was written into the words that it stands for. */
 export function expand(entry: Entry): Item[] {
-  const text = tidyWord(entry.text);
+  // A pronunciation stands in square brackets or between slashes.
+  const text = tidyWord(entry.text).replace(
+    /\[([^[\]]{1,80})\]| \/([^/ ]{1,80})\/$/,
+    (_, square?: string, sounds?: string) => (square ? `(${square})` : ` (${sounds})`),
+  );
   const [, before = '', inside, after = ''] = BRACKETED.exec(text) ?? [];
   const details = { ...entry };
   const notes: Item[] = [];
@@ -62,8 +68,8 @@ export function expand(entry: Entry): Item[] {
     const expanded = formsOf(before, inside, after);
     forms = expanded ?? [`${before} ${after}`];
     const grade = /^(?:grade|year) /i.test(inside) ? readGrade(inside) : undefined;
-    if (grade !== undefined) details.gradeLevel = grade;
-    else if (!entry.phrase && !expanded && usesWord(inside, before))
+    if (grade !== undefined) Object.assign(details, { gradeLevel: grade, fromYear: namesYear(inside) });
+    else if (!entry.phrase && !expanded && usesWord(inside, before) && !/^\S+, \S+$/.test(inside))
       details.phrase = tidyLine(/\(([^()]*)\)/.exec(entry.text)?.[1] ?? inside);
     else if (!expanded && hasLetters(inside)) notes.push({ text: inside, reason: REASONS.note });
   } else if (inside !== undefined && tokens(inside).length > 1) return [{ text, reason: REASONS.note }];

@@ -1,6 +1,6 @@
-import { type Entry, isEntry, type Item, REASONS } from './items';
-import { isMostly, plainWords, tokens } from './shape';
-import { LINKING_WORDS } from './vocabulary';
+import { type Entry, isEntry, isSkip, type Item, REASONS } from './items';
+import { isMostly, plain, plainWords, tokens } from './shape';
+import { LINKING_WORDS, STOCK_PHRASE } from './vocabulary';
 
 /** A word that came with a sentence or a grade is one entry, however many spaces it has. */
 export function isSplittable(item: Item): item is Entry {
@@ -17,11 +17,41 @@ function looseWords(entry: Entry): number {
 /** Spaces separate words when most entries have three or more, or when long runs hold most of the words. */
 export function guessSplitAtSpaces(items: Item[]): boolean {
   const sizes = items.filter(isEntry).map((entry) => (isSplittable(entry) ? looseWords(entry) : 1));
+  const counts = items
+    .filter(isEntry)
+    .map((entry) => (isSplittable(entry) && !entry.marked ? tokens(entry.text).length : 1));
+  // Rows of sight words are full of small words, so there the evidence is that no entry is short.
+  const allLong = counts.length > 1 && counts.every((count) => count >= 4);
   const sum = (values: number[]): number => values.reduce((total, size) => total + size, 0);
-  return isMostly(sizes, (size) => size >= 3) || sum(sizes.filter((size) => size >= 4)) * 2 > sum(sizes);
+  return (
+    allLong || isMostly(sizes, (size) => size >= 3) || sum(sizes.filter((size) => size >= 4)) * 2 > sum(sizes)
+  );
 }
 
-const LONGEST_ENTRY = 5;
+/**
+ * "The and was said" reads like a sentence without its stop. It is a row of words if the next row is one of the
+ * same length, or if the paste has no other words.
+ */
+export function withRunsOfWords(items: Item[]): Item[] {
+  const lengthOf = (item?: Item): number =>
+    item && !/\p{P}(?:\s|$)|\d/u.test(item.text) ? tokens(item.text).length : 0;
+  const isRun = (item: Item): boolean =>
+    isSkip(item) &&
+    (item.reason === REASONS.sentence || item.reason === REASONS.title) &&
+    lengthOf(item) >= 4;
+  const hasWords = items.some(isEntry);
+  return items.map((item, at) => {
+    const next = items[at + 1];
+    const likeNext =
+      next && isSplittable(next) && lengthOf(next) === lengthOf(item) && !STOCK_PHRASE.test(plain(item.text));
+    const isWords =
+      isRun(item) && (hasWords ? likeNext && isSkip(item) && item.reason === REASONS.sentence : !next);
+    return isWords ? { text: item.text } : item;
+  });
+}
+
+/** In words. */
+export const LONGEST_ENTRY = 5;
 
 export function applySpaces(items: Item[], split: boolean): Item[] {
   return items.flatMap((item): Item[] => {

@@ -1,10 +1,19 @@
-import { delimiterOf, splitCells } from './cells';
+import { delimiterOf, splitAtCommas, splitCells } from './cells';
 import { type Role, rolesFromCells, rolesFromHeader } from './columns';
-import { numberIn, readGrade } from './grades';
+import { namesYear, numberIn, readGrade } from './grades';
 import { type Entry, type Item, type Line, REASONS, type Row } from './items';
 import { splitAtMarkers } from './markers';
 import { noticeFor } from './notices';
-import { hasLetters, isWordPart, runsOf, startsSmall, tokens, usesWord } from './shape';
+import {
+  endsSentence,
+  hasLetters,
+  isSentence,
+  isWordPart,
+  runsOf,
+  startsSmall,
+  tokens,
+  usesWord,
+} from './shape';
 
 type CutLine = Line & { delimiter?: string; cells: string[] };
 
@@ -42,27 +51,32 @@ function fitted({ cells, delimiter }: CutLine, roles: Role[]): string[] {
 }
 
 /** One word with the cells that belong to it. */
-function readRecord(cells: { role: Role; text: string }[], isLast: boolean): Item[] {
+function readRecord(cells: { role: Role; text: string }[], isLast: boolean, gradeHeading: string): Item[] {
   const cell = (wanted: Role): string => cells.find(({ role }) => role === wanted)?.text ?? '';
   const [word, phrase, grade] = [cell('word'), cell('phrase'), cell('grade')];
   if (!hasLetters(word)) return hasLetters(phrase) ? [{ text: phrase, reason: REASONS.noWord }] : [];
   const alone = !hasLetters(phrase) && !isWordPart(grade);
   const notice = noticeFor(word, !alone || cell('number') !== '');
-  if (notice?.sure) return [{ text: [word, phrase].join(' ').trim(), reason: notice.reason }];
+  // A template explains its columns in brackets: "(required)".
+  const reason = /^\([^()]*\)$/.test(word) ? REASONS.note : notice?.sure && notice.reason;
+  if (reason) return [{ text: [word, phrase, hasLetters(grade) ? grade : ''].join(' ').trim(), reason }];
 
   const isSum = isLast && phrase === '' && /^(?:Total|TOTAL)$/.test(word);
   if (isSum) return [{ text: word, reason: REASONS.label }];
 
   const [segment, ...more] = splitAtMarkers(word);
-  const entry: Entry = { text: segment && more.length === 0 ? segment.text : word, marked: true };
-  if (hasLetters(phrase)) entry.phrase = phrase;
-  if (!isWordPart(grade)) return [entry];
+  const text = segment && more.length === 0 ? segment.text : word;
+  const entries: Entry[] = hasLetters(phrase)
+    ? [{ text, phrase, marked: true }]
+    : splitAtCommas(text).map((part) => ({ text: part, marked: true }));
+  if (!isWordPart(grade)) return entries;
   const gradeLevel = readGrade(grade);
-  if (gradeLevel !== undefined) return [{ ...entry, gradeLevel }];
-  return [entry, { text: `${word}: ${grade}`, reason: REASONS.grade }];
+  if (gradeLevel === undefined) return [...entries, { text: `${word}: ${grade}`, reason: REASONS.grade }];
+  return entries.map((entry) => ({ ...entry, gradeLevel, fromYear: namesYear(`${gradeHeading} ${grade}`) }));
 }
 
-function readTable(lines: CutLine[], roles: Role[]): Row[] {
+function readTable(lines: CutLine[], roles: Role[], headings: string[] = []): Row[] {
+  const gradeHeading = headings[roles.indexOf('grade')]?.slice(0, 40) ?? '';
   const unused = new Map<number, string[]>();
   const rows = lines.map((line): Row => {
     const records: { role: Role; text: string }[][] = [[]];
@@ -79,7 +93,10 @@ function readTable(lines: CutLine[], roles: Role[]): Row[] {
         unused.get(column)?.push(text);
       }
     });
-    return { ...line, items: records.flatMap((record) => readRecord(record, line === lines.at(-1))) };
+    return {
+      ...line,
+      items: records.flatMap((record) => readRecord(record, line === lines.at(-1), gradeHeading)),
+    };
   });
   for (const cells of unused.values())
     rows.at(-1)?.items.push({ text: cells.join(', '), reason: REASONS.column });
@@ -126,7 +143,9 @@ function withSentencesWhole({ cells, delimiter }: CutLine): string[] {
     (cell, place) =>
       place > 0 && tokens(cell).length > 1 && !startsSmall(cell) && /^ \p{Ll}/u.test(cells[place + 1] ?? ''),
   );
-  return at < 0 ? cells : [...cells.slice(0, at), cells.slice(at).join(delimiter)];
+  return at < 0 || at > 3 || !endsSentence(cells.at(-1) ?? '')
+    ? cells
+    : [...cells.slice(0, at), cells.slice(at).join(delimiter)];
 }
 
 function readUnheaded(lines: CutLine[]): (Row | Line)[] {
@@ -149,7 +168,9 @@ type Header = { line: CutLine; delimiter: string; roles: Role[] };
 function headerAt(line: CutLine, next: CutLine | undefined): Header | undefined {
   const { cells, delimiter } = line;
   if (!next || !delimiter || delimiter === BEFORE_GRADE) return undefined;
-  const roles = rolesFromHeader(cells, next.cells, delimiter);
+  const below =
+    delimiter !== SPACES && next.text.includes(delimiter) ? splitCells(next.text, delimiter) : next.cells;
+  const roles = rolesFromHeader(cells, below, delimiter);
   return roles && { line, delimiter, roles };
 }
 
@@ -169,14 +190,26 @@ function underHeaders(lines: CutLine[]): Placed[] {
   });
 }
 
+/** A sheet's first rows may name the class, or groups of its columns, before the row that names each. */
+function isAboveHeader(lines: CutLine[], header: Header | undefined): boolean {
+  if (!header || lines.length > 3 || lines[0]?.delimiter !== header.delimiter) return false;
+  const inHeadingCase = ({ text }: CutLine): boolean => !startsSmall(text) || startsSmall(header.line.text);
+  return lines.every((line) => inHeadingCase(line) && !line.cells.some(isSentence));
+}
+
 /** Reads the lines that are rows of a table, and leaves the others as they are. */
 export function readTables(lines: Line[]): (Row | Line)[] {
   const placed = underHeaders(lines.map(cut));
   const runs = runsOf(placed, (a, b) => a.header === b.header && a.line.delimiter === b.line.delimiter);
-  return runs.flatMap((run) => {
+  return runs.flatMap((run, at) => {
     const [header, body] = [run[0]?.header, run.map(({ line }) => line)];
-    if (!header) return readUnheaded(body);
-    if (body[0] !== header.line) return readTable(body, header.roles);
-    return [headerRow(header.line), ...readTable(body.slice(1), header.roles)];
+    if (!header)
+      return isAboveHeader(body, runs[at + 1]?.[0]?.header) ? body.map(headerRow) : readUnheaded(body);
+    const rows = readTable(
+      body.filter((line) => line !== header.line),
+      header.roles,
+      header.line.cells,
+    );
+    return body[0] === header.line ? [headerRow(header.line), ...rows] : rows;
   });
 }

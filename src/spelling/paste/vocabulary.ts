@@ -17,6 +17,7 @@ export const LIST_NAMES = terms(`word words spelling spellings vocabulary vocab 
 
 export const TITLE_WORDS = terms(`week weekly list test quiz homework challenge bonus unit lesson group review
   pattern rule sound sounds vowel vowels letters blends homophones prefix prefixes suffix suffixes phonics tricky
+  nouns verbs adjectives adverbs plurals contractions
   extension newsletter primary elementary academy dictation term semana lista lección unidad tarea semaine liste
   leçon devoirs woche lektion hausaufgaben settimana vecka uke uge tydzień hafta неделя урок εβδομάδα الأسبوع
   الدرس قائمة هفته درس השבוע רשימת सप्ताह पाठ सूची`);
@@ -52,16 +53,17 @@ export const MONTHS =
 
 export const GREETINGS = terms(`dear hi hello hey hiya good_morning good_afternoon good_evening hola
   estimados estimadas queridos queridas buenos_días buenas_tardes bonjour bonsoir chers chères hallo liebe
-  guten_tag sehr_geehrte ciao cari gentili buongiorno olá caros beste уважаемые здравствуйте السلام_عليكم`);
+  guten_tag sehr_geehrte ciao cari gentili buongiorno olá caros beste уважаемые здравствуйте السلام_عليكم
+  добрый_день дорогие הורים_יקרים שלום_לכולם प्रिय_अभिभावक 안녕하세요 保護者の皆様へ`);
 
 export const SIGN_OFFS = terms(`many_thanks regards kind_regards best_regards warm_regards best_wishes
   all_the_best yours_sincerely yours_faithfully happy_spelling sent_from get_outlook un_saludo atentamente
   cordialement bien_cordialement viele_grüße liebe_grüße mit_freundlichen cordiali_saluti met_vriendelijke
-  с_уважением`);
+  с_уважением مع_الشكر مع_تحيات مع_التحية בברכה`);
 
 /** Sign-offs that a list of everyday words may also hold. */
 export const THANKS = terms(`thanks thank_you best sincerely warmly cheers good_luck gracias muchas_gracias
-  saludos merci danke vielen_dank grazie obrigado obrigada groeten спасибо`);
+  saludos merci danke vielen_dank grazie obrigado obrigada groeten спасибо شكرا תודה धन्यवाद 谢谢 감사합니다`);
 
 export const HONORIFICS = terms(
   'mr mrs ms miss mx dr sr sra srta señor señora mme madame monsieur frau herr',
@@ -93,6 +95,7 @@ export const COLUMN_NAMES = {
 
 const AND = new Map(
   Object.entries({
+    ar: 'و',
     ca: 'i',
     cs: 'a',
     cy: 'a ac',
@@ -119,5 +122,5 @@ const AND = new Map(
 
 /** What may stand before the last word of a list. English is always there, as the message may be in English. */
 export function conjunctions(languageTag: string): string[] {
-  return ['and', '&', ...(AND.get(baseLanguage(languageTag))?.split(' ') ?? [])];
+  return ['and', 'or', '&', ...(AND.get(baseLanguage(languageTag))?.split(' ') ?? [])];
 }
