@@ -84,11 +84,83 @@ test('too much text or too many words is refused, and nothing is added @once', a
     await app.paste(text);
     await expect(app.text(message)).toBeVisible();
     await app.button('Back').click();
+    // Text that was too large to keep leaves nothing to ask about.
+    if (text.length < 500_000) await app.button('Discard').click();
   }
   await app.field('Word').focus();
   await app.paste(madeUpWords(1000).join('\n'));
   await app.button('Add 1,000 words').click();
   await expect(app.text('A list can hold at most 1,000 words')).toBeVisible();
   await app.button('Back').click();
+  await app.button('Discard').click();
   await expect(app.words).toHaveText(['one']);
+});
+
+test('edits, removals and restores outlast the split switch and an edit of the text @once', async ({
+  app,
+  page,
+}) => {
+  const split = page.getByRole('switch', { name: 'Split at spaces' });
+  const shows = (words) => expect.poll(() => values(page)).toEqual(words);
+  await app.createList();
+  await app.paste('Bonus:\nice creem\nbrige\nfudge\ncat');
+  await entries(page).nth(0).fill('ice cream');
+  await entries(page).nth(1).fill('bridge');
+  await app.button('Remove fudge').click();
+  await app.button(/^Restore Bonus/).click();
+  await shows(['Bonus', 'ice cream', 'bridge', 'cat']);
+
+  await split.click();
+  await shows(['Bonus', 'ice', 'creem', 'bridge', 'cat']);
+  await expect(app.text('This undoes 1 change of yours, until you switch back.')).toBeVisible();
+  await split.click();
+  await shows(['Bonus', 'ice cream', 'bridge', 'cat']);
+
+  await app.button('Edit text').click();
+  await app.field('List to add').fill('dog\nice creem\nbrige\nfudge');
+  await app.button('Preview').click();
+  await shows(['dog', 'ice cream', 'bridge']);
+
+  await app.button('Edit text').click();
+  await app.field('List to add').fill('');
+  await app.paste('fudge\nnudge');
+  await app.button('Add 2 words').click();
+  await expect(app.words).toHaveText(['fudge', 'nudge']);
+});
+
+test('Back asks before it discards a preview or typed text', async ({ app, page }) => {
+  const question = app.text('Leave without adding these words?');
+  await app.createList({ words: ['one'] });
+  await app.button('Paste a list').click();
+  await app.button('Back').click();
+  await app.button('Paste a list').click();
+  await app.field('List to add').pressSequentially('cat, dgo');
+  await app.button('Back').click();
+  await expect(question).toBeInViewport();
+  await app.button('Keep editing').click();
+  await expect(app.field('List to add')).toHaveValue('cat, dgo');
+
+  await app.button('Preview').click();
+  await entries(page).nth(1).fill('dog');
+  await app.button('Back').click();
+  await expect(question).toBeInViewport();
+  await expectAccessible(page);
+  await app.button('Keep editing').click();
+  await expect.poll(() => values(page)).toEqual(['cat', 'dog']);
+  await app.button('Back').click();
+  await app.button('Discard').click();
+  await expect(app.words).toHaveText(['one']);
+});
+
+test('the preview says when a year is taken as a grade, or a word may be a title @once', async ({ app }) => {
+  await app.createList();
+  await app.paste('Word\tYear\nlamb\t3\ncomb\t3');
+  await expect(app.text(/Year 3 is added as Grade 3/)).toBeVisible();
+  await app.button('Add 2 words').click();
+  await expect(app.field('Word')).toBeFocused();
+  await app.paste('Animals\nzebra\ngiraffe');
+  await expect(app.text("If this is the list's title, remove it.")).toBeVisible();
+  await app.button('Remove Animals').click();
+  await app.button('Add 2 words').click();
+  await expect(app.words).toHaveText(['lamb', 'comb', 'zebra', 'giraffe']);
 });

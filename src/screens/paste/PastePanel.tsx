@@ -1,13 +1,17 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ConfirmInPlace } from '../../components/ConfirmInPlace';
 import { Field } from '../../components/Field';
+import { LeaveGuard } from '../../components/LeaveGuard';
+import { Notice } from '../../components/Notice';
 import { failureMessage } from '../../components/useAction';
 import type { NewWord, Word } from '../../spelling/model';
 import { holdsSeveralEntries, parseWordList, type ParsedList } from '../../spelling/paste/parseWordList';
+import { editsMissing, NO_EDITS } from '../../spelling/pasteDraft';
 import { PastePreview } from './PastePreview';
 
 type Props = {
@@ -19,7 +23,9 @@ type Props = {
   onClose(): void;
 };
 
-type Reading = { text: string; parsed?: ParsedList; error?: string };
+type Reading = { text: string; parsed?: ParsedList; error?: string; setAside?: number };
+
+const LEAVE = 'Leave without adding these words?';
 
 /** More than this would make the box itself slow. It is far more than any list needs. */
 const MOST_SHOWN = 100_000;
@@ -39,27 +45,74 @@ function read(text: string, languageTag: string, splitAtSpaces?: boolean): Readi
 }
 
 export function PastePanel({ initialText, languageTag, listed, onAdd, onClose }: Props): ReactElement {
-  const [{ text, parsed, error }, setReading] = useState<Reading>(() =>
+  const [{ text, parsed, error, setAside = 0 }, setReading] = useState<Reading>(() =>
     initialText === '' ? { text: '' } : read(initialText, languageTag),
+  );
+  const [chosenSplit, setChosenSplit] = useState<boolean>();
+  const [edits, setEdits] = useState(NO_EDITS);
+  const [leaving, setLeaving] = useState(false);
+  const edited = edits !== NO_EDITS;
+  const unsaved = text.trim() !== '';
+
+  function split(atSpaces: boolean): void {
+    const next = read(text, languageTag, atSpaces);
+    // Splitting can make more words than a list holds. Such a choice is not kept.
+    if (!parsed || !next.parsed) return setReading(next);
+    setChosenSplit(atSpaces);
+    setReading({ ...next, setAside: editsMissing(edits, parsed, next.parsed) });
+  }
+
+  function type(next: string): void {
+    // An emptied box starts another list.
+    if (text === '') {
+      setChosenSplit(undefined);
+      setEdits(NO_EDITS);
+    }
+    // Text that fills an empty box at a stroke is a paste, and needs no second tap.
+    setReading(
+      text === '' && holdsSeveralEntries(next, languageTag) ? read(next, languageTag) : { text: next },
+    );
+  }
+
+  const back = (): void => (unsaved ? setLeaving(true) : onClose());
+  const questions = (
+    <>
+      <LeaveGuard unsaved={unsaved} question={LEAVE} />
+      {leaving && (
+        <View>
+          <ConfirmInPlace
+            question={LEAVE}
+            confirmLabel="Discard"
+            cancelLabel="Keep editing"
+            onConfirm={onClose}
+            onCancel={() => setLeaving(false)}
+          />
+        </View>
+      )}
+    </>
   );
 
   if (parsed) {
     return (
       <PastePreview
-        key={String(parsed.splitAtSpaces)}
         parsed={parsed}
+        edits={edits}
+        setAside={setAside}
         languageTag={languageTag}
         listed={listed}
-        onSplit={(split) => setReading(read(text, languageTag, split))}
+        questions={questions}
+        onEdit={setEdits}
+        onSplit={split}
         onEditText={() => setReading({ text })}
         onAdd={(words) => onAdd(words).then(onClose)}
-        onCancel={onClose}
+        onBack={back}
       />
     );
   }
   return (
     <>
-      <BackHeader title="Paste a list" onBack={onClose} />
+      <BackHeader title="Paste a list" onBack={back} />
+      {questions}
       <Card>
         <Field
           label="List to add"
@@ -70,18 +123,14 @@ export function PastePanel({ initialText, languageTag, listed, onAdd, onClose }:
           autoCorrect={false}
           value={text}
           error={error}
-          // Text that fills an empty box at a stroke is a paste, and needs no second tap.
-          onChangeText={(next) =>
-            setReading(
-              text === '' && holdsSeveralEntries(next, languageTag)
-                ? read(next, languageTag)
-                : { text: next },
-            )
-          }
+          onChangeText={type}
           style={styles.box}
         />
-        <Button label="Preview" onPress={() => setReading(read(text, languageTag))} />
+        <Button label="Preview" onPress={() => setReading(read(text, languageTag, chosenSplit))} />
       </Card>
+      {edited && unsaved && (
+        <Notice message="Your changes in the preview are kept for the entries that stay in this text." />
+      )}
     </>
   );
 }

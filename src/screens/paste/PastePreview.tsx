@@ -1,14 +1,14 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { GradePicker } from '../../components/GradePicker';
-import { LeaveGuard } from '../../components/LeaveGuard';
 import { Notice } from '../../components/Notice';
 import { Toggle } from '../../components/Toggle';
 import { useAction } from '../../components/useAction';
+import { useIsWide } from '../../lib/layout';
 import { space } from '../../lib/theme';
 import { RuleError } from '../../spelling/fields';
 import type { NewWord, Word } from '../../spelling/model';
@@ -16,12 +16,14 @@ import { allCapitalised } from '../../spelling/paste/capitals';
 import type { ParsedList } from '../../spelling/paste/parseWordList';
 import {
   changeLine,
-  draftLines,
   inLowerCase,
   keptLines,
   lineFaults,
+  readLines,
   restoreLine,
+  withEdits,
   type DraftLine,
+  type Edits,
 } from '../../spelling/pasteDraft';
 import { counted, GRADE_NEEDED } from '../../spelling/wording';
 import { useSetting } from '../../store/hooks';
@@ -29,39 +31,56 @@ import { PreviewLine } from './PreviewLine';
 
 type Props = {
   parsed: ParsedList;
+  edits: Edits;
+  /** How many edited entries the last switch of the split took out of sight. */
+  setAside: number;
   languageTag: string;
   listed: readonly Word[];
+  /** Shown under the header, where they cannot scroll away. */
+  questions: ReactNode;
+  onEdit(change: (edits: Edits) => Edits): void;
   onSplit(splitAtSpaces: boolean): void;
   onEditText(): void;
   onAdd(words: NewWord[]): Promise<void>;
-  onCancel(): void;
+  onBack(): void;
 };
+
+const YEARS =
+  'Years keep their number: Year 3 is added as Grade 3. In England, Year 3 is the age of US Grade 2.';
 
 export function PastePreview({
   parsed,
+  edits,
+  setAside,
   languageTag,
   listed,
+  questions,
+  onEdit,
   onSplit,
   onEditText,
   onAdd,
-  onCancel,
+  onBack,
 }: Props): ReactElement {
   const [grade, setGrade] = useSetting('lastGrade');
   const save = useAction();
+  const narrow = !useIsWide();
   // Fixed on opening: otherwise every line would turn into a repeat the moment it was added.
   const [spellings] = useState(() => new Set(listed.map((word) => word.text)));
-  const [lines, setLines] = useState(() => draftLines(parsed, spellings));
+  const lowerCaseIn = edits.lowerCase ? languageTag : undefined;
+  const read = useMemo(() => readLines(parsed, spellings, lowerCaseIn), [parsed, spellings, lowerCaseIn]);
+  const lines = useMemo(() => withEdits(read, edits), [read, edits]);
   const kept = useMemo(() => keptLines(lines), [lines]);
   const faults = useMemo(() => lineFaults(lines, spellings), [lines, spellings]);
   const skipped = lines.length - kept.length;
+  const allGraded = kept.length > 0 && kept.every((line) => line.gradeLevel !== undefined);
 
   const change = useCallback(
-    (key: string, to: Partial<DraftLine>) => setLines((old) => changeLine(old, key, to)),
-    [],
+    (line: DraftLine, to: Partial<DraftLine>) => onEdit((old) => changeLine(old, line, to)),
+    [onEdit],
   );
   const restore = useCallback(
-    (key: string) => setLines((old) => restoreLine(old, key, languageTag)),
-    [languageTag],
+    (line: DraftLine) => onEdit((old) => restoreLine(old, line, languageTag)),
+    [onEdit, languageTag],
   );
 
   async function add(): Promise<void> {
@@ -85,12 +104,19 @@ export function PastePreview({
           <Button
             variant="link"
             label="Use lower case"
-            onPress={() => setLines(inLowerCase(lines, languageTag))}
+            onPress={() => onEdit((old) => inLowerCase(old, languageTag))}
           />
         </Notice>
       )}
+      {parsed.yearsAsGrades && <Notice message={YEARS} />}
       {parsed.canSplitAtSpaces && (
         <Toggle label="Split at spaces" value={parsed.splitAtSpaces} onChange={onSplit} />
+      )}
+      {setAside > 0 && (
+        <Notice
+          kind="warning"
+          message={`This undoes ${counted(setAside, 'change')} of yours, until you switch back.`}
+        />
       )}
     </View>
   );
@@ -100,11 +126,11 @@ export function PastePreview({
       <BackHeader
         title="Check the words"
         subtitle={counted(kept.length, 'word') + (skipped > 0 ? `, ${skipped} skipped` : '')}
-        onBack={onCancel}
+        onBack={onBack}
       >
         <Button variant="link" label="Edit text" onPress={onEditText} />
       </BackHeader>
-      <LeaveGuard unsaved question="Leave without adding these words?" />
+      {questions}
       <Card style={styles.lines}>
         <FlatList
           data={lines}
@@ -119,6 +145,7 @@ export function PastePreview({
               line={item}
               fault={faults.get(item.key)}
               languageTag={languageTag}
+              narrow={narrow}
               onChange={change}
               onRestore={restore}
             />
@@ -127,7 +154,7 @@ export function PastePreview({
       </Card>
       <Notice kind="error" message={save.error} />
       <Card style={styles.footer}>
-        <GradePicker value={grade} onChange={setGrade} />
+        {!allGraded && <GradePicker value={grade} onChange={setGrade} />}
         <Button
           label={`Add ${counted(kept.length, 'word')}`}
           disabled={kept.length === 0}

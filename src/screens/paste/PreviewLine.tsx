@@ -5,9 +5,13 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ErrorLine } from '../../components/ErrorLine';
 import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Tappable } from '../../components/Tappable';
+import { useScaledText, useTextScale } from '../../lib/textScale';
 import { colours, faces, radius, space, TOUCH_TARGET } from '../../lib/theme';
+import { webProps } from '../../lib/webProps';
+import { isRightToLeft } from '../../spelling/languages';
 import { REMOVED, type DraftLine } from '../../spelling/pasteDraft';
 import { gradeName } from '../../spelling/wording';
 
@@ -15,28 +19,39 @@ type Props = {
   line: DraftLine;
   fault: string | undefined;
   languageTag: string;
-  onChange(key: string, change: Partial<DraftLine>): void;
-  onRestore(key: string): void;
+  narrow: boolean;
+  onChange(line: DraftLine, change: Partial<DraftLine>): void;
+  onRestore(line: DraftLine): void;
 };
 
 /** A skipped line can be a whole document, of which two lines are seen. */
 const MOST_SHOWN = 200;
+/** A longer word runs past the end of its field on a phone, so it is written out below. */
+const FITS_NARROW_FIELD = 18;
 
 export const PreviewLine = memo(function PreviewLine({
   line,
   fault,
   languageTag,
+  narrow,
   onChange,
   onRestore,
 }: Props): ReactElement {
-  const { key, text, phrase, gradeLevel, skippedBecause } = line;
+  const { text, phrase, gradeLevel, skippedBecause, mayBeTitle } = line;
+  const rightToLeft = isRightToLeft(languageTag);
+  const look = useScaledText([
+    styles.input,
+    rightToLeft && styles.rightToLeft,
+    fault !== undefined && styles.invalid,
+  ]);
+  const overflows = text.length * useTextScale() > FITS_NARROW_FIELD && narrow;
 
   if (skippedBecause !== undefined) {
     const shown = text.slice(0, MOST_SHOWN);
     return (
       <Tappable
         aria-label={`Restore ${shown} (${skippedBecause})`}
-        onPress={() => onRestore(key)}
+        onPress={() => onRestore(line)}
         style={styles.skipped}
       >
         <View style={styles.grow}>
@@ -54,7 +69,10 @@ export const PreviewLine = memo(function PreviewLine({
     );
   }
 
-  const facts = [gradeLevel !== undefined && gradeName(gradeLevel), phrase].filter(Boolean).join(' · ');
+  // After "Grade 3", a right-to-left phrase keeps its own direction only if it is isolated.
+  const sentence = phrase && rightToLeft && gradeLevel !== undefined ? `\u2067${phrase}\u2069` : phrase;
+  const facts = [gradeLevel !== undefined && gradeName(gradeLevel), sentence].filter(Boolean).join(' · ');
+  const detailStyle = [styles.detail, rightToLeft && styles.rightToLeft];
   return (
     <View style={styles.entry}>
       <Row>
@@ -62,31 +80,38 @@ export const PreviewLine = memo(function PreviewLine({
           testID="pasted-word"
           aria-label="Pasted entry"
           value={text}
-          onChangeText={(next) => onChange(key, { text: next })}
+          onChangeText={(next) => onChange(line, { text: next })}
           autoCapitalize="none"
           autoCorrect={false}
           spellCheck
-          style={[styles.input, fault !== undefined && styles.invalid]}
+          {...webProps({ lang: languageTag })}
+          {...look}
         />
         <IconButton
           variant="plain"
           label={`Remove ${text}`}
           icon={Cross}
-          onPress={() => onChange(key, { skippedBecause: REMOVED })}
+          onPress={() => onChange(line, { skippedBecause: REMOVED })}
         />
       </Row>
+      {overflows && (
+        <AppText tone="secondary" languageTag={languageTag} numberOfLines={3} style={detailStyle}>
+          {text}
+        </AppText>
+      )}
       {facts !== '' && (
-        <AppText variant="caption" tone="secondary" style={styles.facts}>
+        <AppText variant="caption" tone="secondary" style={detailStyle}>
           {facts}
         </AppText>
       )}
+      {mayBeTitle && <Notice kind="warning" message="If this is the list's title, remove it." />}
       {fault !== undefined && <ErrorLine message={fault} />}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  entry: { marginTop: space.xs },
+  entry: { gap: 2, marginTop: space.xs },
   grow: { flex: 1 },
   input: {
     ...faces.spelling,
@@ -102,7 +127,8 @@ const styles = StyleSheet.create({
     fontSize: 19,
   },
   invalid: { borderColor: colours.error },
-  facts: { paddingHorizontal: space.m },
+  rightToLeft: { textAlign: 'right' },
+  detail: { paddingHorizontal: space.m, marginRight: TOUCH_TARGET + space.s },
   skipped: {
     flexDirection: 'row',
     alignItems: 'center',
