@@ -71,6 +71,37 @@ test('200 words typed without a pause arrive in order and survive a reload', asy
   expect(await app.allWords(200)).toEqual(words);
 });
 
+test('a long list keeps its place under other screens, and a new word brings its end into view', async ({
+  app,
+  page,
+}) => {
+  const words = madeUpWords(61);
+  await app.startOffline();
+  await app.createList();
+  await page.keyboard.type(
+    words
+      .slice(0, 60)
+      .map((word) => `${word}\n`)
+      .join(''),
+  );
+  await expect(app.text(words[59])).toBeInViewport();
+  for (const word of words.slice(5, 60).reverse()) await app.button(`Edit ${word}`).focus();
+  await expect(app.text(words[5])).toBeInViewport();
+  await expect(app.text(words[59])).toHaveCount(0);
+
+  await page.keyboard.press('Enter');
+  await expect(app.field('Phrase')).toBeVisible();
+  await app.button('Back').click();
+  await expect(app.text(words[5])).toBeInViewport();
+  await app.button('Paste a list').click();
+  await expect(app.field('List to add')).toBeVisible();
+  await app.button('Back').click();
+  await expect(app.text(words[5])).toBeInViewport();
+
+  await app.typeWords([words[60]]);
+  await expect(app.text(words[60])).toBeInViewport();
+});
+
 test('a word that cannot be added gets a message and stays in the field', async ({ app, page }) => {
   await app.startOffline();
   await app.button('New list').click();

@@ -47,6 +47,8 @@ export async function openDatabase(driver: Driver, environment: Environment): Pr
   const listeners = new Set<(changes: Change[]) => void>();
   const takeTurn = createTurns<Driver>();
 
+  // Even one statement gets a transaction. On the web a full disk stops SQLite in mid-statement, and a
+  // statement that was committing by itself would be left open, with its row showing but never saved.
   async function transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
     const changes: Change[] = [];
     let result: Result;

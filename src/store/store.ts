@@ -32,6 +32,8 @@ export async function openStore(db: Database): Promise<AppStore> {
       defaults({ thunk: { extraArgument: db }, serializableCheck: false, immutableCheck: false }).concat(
         readCache.middleware,
       ),
+    // By default a saved word would wait for the next animation frame before it is rendered.
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
   });
   db.onChange((changes) => refreshReads(store, changes));
   await new Promise<void>((resolve) => persistStore(store, null, resolve));

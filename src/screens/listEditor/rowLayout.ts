@@ -7,6 +7,7 @@ import { colours, space } from '../../lib/theme';
 const ROW_HEIGHT = 54;
 
 export type RowLayout = {
+  height: number;
   style: StyleProp<ViewStyle>;
   getItemLayout(data: unknown, index: number): { length: number; offset: number; index: number };
 };
@@ -16,6 +17,7 @@ export function useRowLayout(rightToLeft: boolean): RowLayout {
   const length = Math.ceil(ROW_HEIGHT * useTextScale());
   return useMemo(
     () => ({
+      height: length,
       style: [styles.row, rightToLeft && styles.mirrored, { height: length }],
       getItemLayout: (_, index) => ({ length, offset: length * index, index }),
     }),
