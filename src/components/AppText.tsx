@@ -5,7 +5,7 @@ import { useScaledText } from '../lib/textScale';
 import { colours, typeStyles } from '../lib/theme';
 import { webProps } from '../lib/webProps';
 
-export type Tone = 'text' | 'secondary' | 'muted' | 'accentText' | 'onAccent' | 'error' | 'rightInk';
+export type Tone = keyof typeof tones;
 
 type Props = Omit<TextProps, 'allowFontScaling'> & {
   variant?: keyof typeof typeStyles;
@@ -37,7 +37,7 @@ export function AppText({
 }: Props): ReactElement {
   const mostHere = use(MostScale);
   const look = useScaledText(
-    [variants[variant], { color: colours[tone] }, centred && styles.centred, style],
+    [variants[variant], tones[tone], centred && styles.centred, style],
     maxFontSizeMultiplier ?? mostHere,
   );
   return (
@@ -52,4 +52,13 @@ export function AppText({
 }
 
 const variants = StyleSheet.create(typeStyles);
+const tones = StyleSheet.create({
+  text: { color: colours.text },
+  secondary: { color: colours.secondary },
+  muted: { color: colours.muted },
+  accentText: { color: colours.accentText },
+  onAccent: { color: colours.onAccent },
+  error: { color: colours.error },
+  rightInk: { color: colours.rightInk },
+});
 const styles = StyleSheet.create({ centred: { textAlign: 'center' } });

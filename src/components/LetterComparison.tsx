@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTextScale } from '../lib/textScale';
 import { colours, space } from '../lib/theme';
-import { markLetters, type LetterMark, type MarkedLetter } from '../spelling/alignment';
+import { markLetters, type MarkedLetter } from '../spelling/alignment';
 import { isRightToLeft } from '../spelling/languages';
 import { AppText } from './AppText';
 
 type Props = { word: string; typed: string; languageTag: string; compact?: boolean };
 
-const SIGNS: Record<LetterMark, string> = { right: ' ', wrong: '×', missing: '+', extra: '−' };
+const SIGNS = { wrong: '×', missing: '+', extra: '−' };
 const FAULTS = ['wrong', 'missing', 'extra'] as const;
 
 /** Up to this many columns squeeze onto one line of a phone; up to the second number, in large type. */
@@ -67,9 +67,11 @@ export function LetterComparison({ word, typed, languageTag, compact }: Props): 
             >
               {shown(given)}
             </AppText>
-            <AppText variant="subheading" tone="error" centred style={styles.sign}>
-              {SIGNS[mark]}
-            </AppText>
+            {mark !== 'right' && (
+              <AppText variant="subheading" tone="error" centred style={styles.sign}>
+                {SIGNS[mark]}
+              </AppText>
+            )}
             <AppText
               variant="word"
               centred
@@ -92,6 +94,7 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 1, rowGap: space.m },
   rightToLeft: { flexDirection: 'row-reverse' },
   column: {
+    justifyContent: 'space-between',
     overflow: 'hidden',
     minWidth: 22,
     borderRadius: 6,

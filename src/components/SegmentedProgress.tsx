@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colours } from '../lib/theme';
@@ -13,10 +13,16 @@ type Props = {
 /** Past this many, segments would be too thin to see, so the bar shows one stretch of items at a time. */
 const MOST_SEGMENTS = 40;
 
+type Look = 'waiting' | 'current' | 'done' | 'right' | 'wrong';
+
+const Segment = memo(function Segment({ look }: { look: Look }): ReactElement {
+  return <View style={[styles.segment, styles[look]]} />;
+});
+
 export function SegmentedProgress({ done, total, outcomes }: Props): ReactElement {
   const shown = Math.min(total, MOST_SEGMENTS);
   const first = Math.min(Math.floor(done / MOST_SEGMENTS) * MOST_SEGMENTS, total - shown);
-  const look = (index: number): keyof typeof styles => {
+  const look = (index: number): Look => {
     if (index >= done) return index === done ? 'current' : 'waiting';
     if (!outcomes) return 'done';
     return outcomes[index] ? 'right' : 'wrong';
@@ -31,7 +37,7 @@ export function SegmentedProgress({ done, total, outcomes }: Props): ReactElemen
       style={styles.bar}
     >
       {Array.from({ length: shown }, (_, index) => (
-        <View key={index} style={[styles.segment, styles[look(first + index)]]} />
+        <Segment key={index} look={look(first + index)} />
       ))}
     </View>
   );
