@@ -1,4 +1,4 @@
-import { Children, useState, type ReactElement, type ReactNode } from 'react';
+import { Children, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWidthForText } from '../lib/layout';
@@ -6,9 +6,13 @@ import { space } from '../lib/theme';
 
 type Props = { children: ReactNode; minCardWidth?: number };
 
+/** These are drawn first, and the rest straight afterwards. */
+const FIRST_CARDS = 12;
+
 /** As many equal columns as fit. */
 export function CardGrid({ children, minCardWidth = 290 }: Props): ReactElement {
   const [columns, setColumns] = useState(1);
+  const drawn = useDeferredValue(Infinity, FIRST_CARDS);
   const cardWidth = useWidthForText(minCardWidth);
   return (
     <View
@@ -20,7 +24,9 @@ export function CardGrid({ children, minCardWidth = 290 }: Props): ReactElement 
     >
       {Children.map(
         children,
-        (child) => child && <View style={[styles.cell, { width: `${100 / columns}%` }]}>{child}</View>,
+        (child, index) =>
+          child &&
+          index < drawn && <View style={[styles.cell, { width: `${100 / columns}%` }]}>{child}</View>,
       )}
     </View>
   );

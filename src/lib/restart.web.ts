@@ -1,4 +1,4 @@
-/** Loads the app afresh, since React never retries a screen whose code failed to download. */
+/** Loads the app afresh, since a screen whose code failed to download may belong to an older release. */
 export function restart(_goHome: () => void): void {
   window.location.assign('/');
 }

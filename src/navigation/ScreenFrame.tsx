@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { Suspense, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
-import { Spinner } from '../components/Loaded';
 import { useIsWide } from '../lib/layout';
 import { restart } from '../lib/restart';
 import { colours } from '../lib/theme';
@@ -28,7 +27,7 @@ export function ScreenFrame({ name, section, children }: Props): ReactElement {
           <ErrorBoundary
             onRecover={() => restart(() => navigation.reset({ index: 0, routes: [{ name: 'Lists' }] }))}
           >
-            <Suspense fallback={<Spinner />}>{children}</Suspense>
+            {children}
           </ErrorBoundary>
         </KeyboardAvoidingView>
       </View>

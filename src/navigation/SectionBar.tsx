@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Settings from 'lucide-react-native/icons/settings';
@@ -23,10 +23,13 @@ const SECTIONS = [
 /** The rail on the left of a wide window, or the bar at the foot of a narrow one. */
 export function SectionBar({ active, upright }: Props): ReactElement {
   const navigation = useNavigation();
-  const open = (name: Section): void => {
-    const routes = name === 'Lists' ? [{ name }] : [{ name: 'Lists' as const }, { name }];
-    navigation.reset({ index: routes.length - 1, routes });
-  };
+  const open = (name: Section): void =>
+    navigation.dispatch((state) => {
+      // Lists lies under every section, and keeping its route spares drawing it again.
+      const lists = state.routes.find((route) => route.name === 'Lists') ?? { name: 'Lists' };
+      const routes = name === 'Lists' ? [lists] : [lists, { name }];
+      return CommonActions.reset({ ...state, index: routes.length - 1, routes });
+    });
   return (
     <View role="navigation" style={[styles.surface, upright ? styles.rail : styles.bar]}>
       {SECTIONS.map(({ name, icon }) => (

@@ -1,5 +1,6 @@
-import { lazy, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 
+import { later } from '../components/later';
 import { ListEditorScreen } from '../screens/listEditor/ListEditorScreen';
 import { ListDetailsScreen } from '../screens/lists/ListDetailsScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
@@ -21,11 +22,6 @@ export type ScreenEntry<Name extends keyof Routes = keyof Routes> = {
   /** The item of the rail that this screen belongs to. Working screens have none, and so no rail. */
   section?: Section;
 };
-
-/** Keeps a screen's code out of the first download. */
-function later<Props>(load: () => Promise<ComponentType<Props>>): ComponentType<Props> {
-  return lazy(async () => ({ default: await load() })) as ComponentType<Props>;
-}
 
 export const screenTable: { [Name in keyof Routes]?: ScreenEntry<Name> } = {
   // Entering words and taking the quiz

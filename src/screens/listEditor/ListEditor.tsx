@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { lazy, Suspense, useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Spinner } from '../../components/Loaded';
+import { later } from '../../components/later';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useIsCramped } from '../../lib/layout';
@@ -23,7 +23,7 @@ import { WordTools } from './WordTools';
 type Props = { list: SpellingList; words: readonly Word[] };
 
 // Dragging brings in the gesture and animation libraries, which nothing else on the core path needs.
-const ReorderList = lazy(async () => ({ default: (await import('../gestureViews')).ReorderList }));
+const ReorderList = later(async () => (await import('../gestureViews')).ReorderList);
 
 export function ListEditor({ list, words }: Props): ReactElement {
   const { id: listId, languageTag } = list;
@@ -81,9 +81,7 @@ export function ListEditor({ list, words }: Props): ReactElement {
             onPaste={setPasted}
           />
           {reordering ? (
-            <Suspense fallback={<Spinner />}>
-              <ReorderList words={words} languageTag={languageTag} onMove={edits.move} />
-            </Suspense>
+            <ReorderList words={words} languageTag={languageTag} onMove={edits.move} />
           ) : (
             <WordList
               words={words}

@@ -1,11 +1,11 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { lazy, Suspense, useCallback, useState, type ComponentType, type ReactElement } from 'react';
+import { lazy, Suspense, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Spinner } from '../../components/Loaded';
+import { later } from '../../components/later';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { loadSkia } from '../../lib/loadSkia';
@@ -35,10 +35,10 @@ const Ink = lazy(() =>
     ),
 );
 
-const Surface = lazy<ComponentType<DrawingSurfaceProps>>(() =>
+const Surface = later<DrawingSurfaceProps>(() =>
   import('../gestureViews').then(
-    ({ DrawingSurface }) => ({ default: DrawingSurface }),
-    () => ({ default: Unavailable }),
+    ({ DrawingSurface }) => DrawingSurface,
+    () => Unavailable,
   ),
 );
 
@@ -85,9 +85,7 @@ export function Whiteboard({ wordId }: Props): ReactElement {
               <Ink {...ink} />
             </Suspense>
           </View>
-          <Suspense fallback={<Spinner />}>
-            <Surface onDown={begin} onMove={extend} />
-          </Suspense>
+          <Surface onDown={begin} onMove={extend} />
         </View>
       </View>
     </View>
