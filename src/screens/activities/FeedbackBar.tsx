@@ -49,9 +49,10 @@ export function FeedbackBar({ feedback, languageTag, children }: Props): ReactEl
 }
 
 const styles = StyleSheet.create({
-  bar: { alignItems: 'stretch', justifyContent: 'flex-end' },
+  bar: { justifyContent: 'flex-end' },
   silent: { position: 'absolute' },
   note: {
+    alignSelf: 'stretch',
     flexGrow: 4,
     flexShrink: 1,
     flexBasis: 280,

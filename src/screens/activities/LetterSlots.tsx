@@ -19,6 +19,8 @@ type Props = {
 const GAP = 3;
 const NARROWEST = 19;
 const WIDEST = 52;
+/** Any larger, and the letters would outgrow their slots and push the word onto a second line. */
+const LETTER_SCALE = 1.4;
 
 /** The word with its gaps, on one line where it can be, and its phrase as a clue. */
 export function LetterSlots({ puzzle, texts, languageTag, onTakeBack }: Props): ReactElement {
@@ -47,6 +49,7 @@ export function LetterSlots({ puzzle, texts, languageTag, onTakeBack }: Props): 
           const letter = (
             <AppText
               variant="bigWord"
+              maxFontSizeMultiplier={LETTER_SCALE}
               tone={slot === null ? 'text' : 'accentText'}
               centred
               languageTag={languageTag}

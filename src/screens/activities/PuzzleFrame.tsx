@@ -74,7 +74,7 @@ export function PuzzleFrame({
               {instruction}
             </AppText>
           </Opening>
-          {actions}
+          <BarText>{actions}</BarText>
         </>
       }
       footer={

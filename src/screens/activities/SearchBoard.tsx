@@ -100,7 +100,12 @@ export function SearchBoard({ puzzle, turn }: Props): ReactElement {
                   style={[styles.chip, { backgroundColor: look?.fill }]}
                 >
                   <Icon size={14} color={look ? colours.text : colours.disabled} strokeWidth={3} />
-                  <AppText variant="word" languageTag={languageTag} style={styles.word}>
+                  <AppText
+                    variant="word"
+                    maxFontSizeMultiplier={wide ? 2 : 1.5}
+                    languageTag={languageTag}
+                    style={styles.word}
+                  >
                     {word.text}
                   </AppText>
                 </Row>
@@ -145,5 +150,12 @@ const styles = StyleSheet.create({
   chip: { maxWidth: '100%', gap: space.xs, paddingHorizontal: space.xs, borderRadius: radius.control },
   word: { flexShrink: 1, fontSize: 18, lineHeight: 28 },
   acrossCard: { marginHorizontal: -space.m },
-  acrossScreen: { marginHorizontal: -(space.m + MARGIN), backgroundColor: colours.card },
+  // A band that covers the card, corners and all.
+  acrossScreen: {
+    flexGrow: 1,
+    marginHorizontal: -(space.m + MARGIN),
+    marginVertical: -MARGIN,
+    paddingVertical: space.s,
+    backgroundColor: colours.card,
+  },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Row';
 import { Tappable } from '../../components/Tappable';
+import { useWidthForText } from '../../lib/layout';
 import { colours, radius, space, TOUCH_TARGET } from '../../lib/theme';
 import { VERDICTS } from './FeedbackBar';
 
@@ -15,21 +16,31 @@ type Props = {
   onTakeBack?(slot: number): void;
 };
 
+/** Any larger, and a phone would split ordinary words between two lines. */
+const WORD_SCALE = 1.5;
+
 /** Numbered places for the words. Once marked, a wrong place also shows the word that belongs in it. */
 export function WordSlots({ texts, solution, outcomes, languageTag, onTakeBack }: Props): ReactElement {
+  const maxWidth = useWidthForText(440);
   return (
-    <View role="list" aria-label="Your order" style={styles.list}>
+    <View role="list" aria-label="Your order" style={[styles.list, { maxWidth }]}>
       {texts.map((text, slot) => {
         const isWrong = outcomes?.[slot] === false;
         const look = outcomes && VERDICTS[isWrong ? 'wrong' : 'right'];
         const content = (
           <>
-            <AppText variant="word" languageTag={languageTag} style={[styles.word, isWrong && styles.struck]}>
+            <AppText
+              variant="word"
+              maxFontSizeMultiplier={WORD_SCALE}
+              languageTag={languageTag}
+              style={[styles.word, isWrong && styles.struck]}
+            >
               {text}
             </AppText>
             {isWrong && (
               <AppText
                 variant="word"
+                maxFontSizeMultiplier={WORD_SCALE}
                 languageTag={languageTag}
                 aria-label={`should be ${solution[slot]}`}
                 style={styles.word}
@@ -60,7 +71,7 @@ export function WordSlots({ texts, solution, outcomes, languageTag, onTakeBack }
 }
 
 const styles = StyleSheet.create({
-  list: { alignSelf: 'center', width: '100%', maxWidth: 440, gap: space.xs },
+  list: { alignSelf: 'center', width: '100%', gap: space.xs },
   number: { minWidth: space.l },
   slot: {
     flex: 1,

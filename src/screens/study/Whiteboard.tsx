@@ -61,14 +61,22 @@ export function Whiteboard({ wordId }: Props): ReactElement {
         <AppText variant="caption" tone="secondary" style={styles.hint}>
           Write it here
         </AppText>
-        <Button
-          variant="link"
-          label="Undo"
-          icon={Undo2}
-          disabled={blank}
-          onPress={() => setStrokes((all) => all.slice(0, -1))}
-        />
-        <Button variant="link" label="Clear" icon={Eraser} disabled={blank} onPress={() => setStrokes([])} />
+        <Row wrap>
+          <Button
+            variant="link"
+            label="Undo"
+            icon={Undo2}
+            disabled={blank}
+            onPress={() => setStrokes((all) => all.slice(0, -1))}
+          />
+          <Button
+            variant="link"
+            label="Clear"
+            icon={Eraser}
+            disabled={blank}
+            onPress={() => setStrokes([])}
+          />
+        </Row>
       </Row>
       <View style={styles.frame}>
         <View

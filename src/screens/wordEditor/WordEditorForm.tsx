@@ -11,7 +11,7 @@ import { LeaveGuard } from '../../components/LeaveGuard';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Row } from '../../components/Row';
-import { useIsWide } from '../../lib/layout';
+import { useIsWide, useWidthForText } from '../../lib/layout';
 import { space } from '../../lib/theme';
 import type { SpellingList, Word } from '../../spelling/model';
 import { NoVoiceBanner } from '../speech/NoVoiceBanner';
@@ -32,6 +32,7 @@ type Props = {
 
 export function WordEditorForm({ list, words, word, onClose, onNext }: Props): ReactElement {
   const wide = useIsWide();
+  const sideWidth = useWidthForText(260);
   const narrator = useNarrator(list.languageTag);
   const editor = useWordEditor(list.id, words, word);
   const { form, original, recording } = editor;
@@ -106,7 +107,7 @@ export function WordEditorForm({ list, words, word, onClose, onNext }: Props): R
             }
           />
         </View>
-        <View style={[styles.stack, wide && styles.side]}>
+        <View style={[styles.stack, wide && { width: sideWidth }]}>
           <RecordingCard
             audioKey={audioKey}
             recording={recording}
@@ -129,8 +130,7 @@ export function WordEditorForm({ list, words, word, onClose, onNext }: Props): R
 const styles = StyleSheet.create({
   stack: { gap: space.m },
   sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
-  main: { flex: 4 },
-  side: { flex: 3 },
+  main: { flex: 1 },
   buttons: { justifyContent: 'flex-end' },
   wideButton: { minWidth: 160 },
   narrowButton: { flexGrow: 1 },
