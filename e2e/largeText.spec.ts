@@ -93,6 +93,18 @@ test.describe('in a 1280 by 800 window zoomed to 200%', () => {
   test.use({ viewport: { width: 640, height: 400 }, deviceScaleFactor: 2 });
 
   test('the core path is legible @once', ({ app }) => followCorePath(app));
+
+  test("all of a list's actions can be reached, and Undo leaves its words in view @once", async ({ app }) => {
+    await app.startOffline();
+    await app.createList({ words: ['harbour', 'island'] });
+    await app.button('Delete harbour').click();
+    await expect(app.button('Undo')).toBeInViewport({ ratio: 1 });
+    await expect(app.words).toHaveText(['island']);
+    await expect(app.words).toBeInViewport({ ratio: 1 });
+    for (const name of ['Activities', 'Share', 'Results']) await expect(app.button(name)).toBeEnabled();
+    await app.button('Study').click();
+    await expect(app.button('Hear again')).toBeVisible();
+  });
 });
 
 test('the check for legible text finds each kind of fault @once', async ({ page }) => {

@@ -12,21 +12,27 @@ type Props = {
   /** Nothing is shown without one. */
   message: string | null | undefined;
   kind?: keyof typeof FILLS;
+  /** For a notice in a row that scrolls sideways. */
+  oneLine?: boolean;
   /** Buttons that act on the message. */
   children?: ReactNode;
 };
 
-export function Notice({ message, kind = 'info', children }: Props): ReactElement | null {
+export function Notice({ message, kind = 'info', oneLine, children }: Props): ReactElement | null {
   useAnnouncement(message);
   if (!message) return null;
   return (
     <Row
-      wrap
+      wrap={!oneLine}
       role={kind === 'error' ? 'alert' : 'status'}
       aria-live="polite"
       style={[styles.box, { backgroundColor: FILLS[kind] }]}
     >
-      <AppText variant="caption" tone={kind === 'error' ? 'error' : 'text'} style={styles.message}>
+      <AppText
+        variant="caption"
+        tone={kind === 'error' ? 'error' : 'text'}
+        style={[styles.message, !oneLine && styles.wrapping]}
+      >
         {message}
       </AppText>
       {children}
@@ -42,5 +48,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.m,
     borderRadius: radius.control,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: space.s },
+  message: { paddingVertical: space.s },
+  wrapping: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
 });

@@ -3,17 +3,18 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Puzzle from 'lucide-react-native/icons/puzzle';
 import Share from 'lucide-react-native/icons/share-2';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { Tappable } from '../../components/Tappable';
 import { colours, radius, space } from '../../lib/theme';
 
-type Props = { listId: string; empty: boolean };
+type Props = { listId: string; empty: boolean; asLinks?: boolean };
 
-export const ListActions = memo(function ListActions({ listId, empty }: Props): ReactElement {
+export const ListActions = memo(function ListActions({ listId, empty, asLinks }: Props): ReactNode {
   const { navigate } = useNavigation();
   const actions = [
     { label: 'Study', Icon: BookOpen, disabled: empty, open: () => navigate('Study', { listId }) },
@@ -26,6 +27,11 @@ export const ListActions = memo(function ListActions({ listId, empty }: Props): 
     { label: 'Share', Icon: Share, disabled: false, open: () => navigate('Share', { listId }) },
     { label: 'Results', Icon: ChartLine, disabled: false, open: () => navigate('Results', { listId }) },
   ];
+  if (asLinks) {
+    return actions.map(({ label, disabled, open }) => (
+      <Button key={label} variant="link" label={label} disabled={disabled} onPress={open} />
+    ));
+  }
   return (
     <Row wrap style={styles.row}>
       {actions.map(({ label, Icon, disabled, open }) => (

@@ -15,6 +15,7 @@ import { NoVoiceBanner } from '../speech/NoVoiceBanner';
 import { useNarrator } from '../speech/useNarrator';
 import { ListActions } from './ListActions';
 import { ListHeader } from './ListHeader';
+import { ToolBar } from './ToolBar';
 import { useWordEdits } from './useWordEdits';
 import { WordEntry } from './WordEntry';
 import { WordList } from './WordList';
@@ -50,6 +51,12 @@ export function ListEditor({ list, words }: Props): ReactElement {
     [say],
   );
 
+  const undoNotice = (
+    <Notice message={edits.undoable?.message} oneLine={cramped}>
+      <Button variant="link" label="Undo" keepsFocus onPress={edits.undoable?.undo} />
+    </Notice>
+  );
+
   const pasting = pasted !== null;
   return (
     <Page
@@ -73,13 +80,18 @@ export function ListEditor({ list, words }: Props): ReactElement {
       <View style={[styles.body, pasting && styles.hidden]}>
         {!cramped && <ListActions listId={listId} empty={words.length === 0} />}
         <Card style={styles.words}>
-          <WordTools
-            listId={listId}
-            canReorder={words.length > 1}
-            reordering={reordering}
-            onReorder={setReordering}
-            onPaste={setPasted}
-          />
+          {/* The key scrolls the bar back to a new notice. */}
+          <ToolBar key={cramped ? edits.undoable?.message : undefined} oneLine={cramped}>
+            {cramped && undoNotice}
+            <WordTools
+              listId={listId}
+              canReorder={words.length > 1}
+              reordering={reordering}
+              onReorder={setReordering}
+              onPaste={setPasted}
+            />
+            {cramped && <ListActions listId={listId} empty={words.length === 0} asLinks />}
+          </ToolBar>
           {reordering ? (
             <ReorderList words={words} languageTag={languageTag} onMove={edits.move} />
           ) : (
@@ -94,9 +106,7 @@ export function ListEditor({ list, words }: Props): ReactElement {
         </Card>
         {askedToHear && <NoVoiceBanner narrator={narrator} languageTag={languageTag} />}
         <Notice kind="error" message={edits.error} />
-        <Notice message={edits.undoable?.message}>
-          <Button variant="link" label="Undo" keepsFocus onPress={edits.undoable?.undo} />
-        </Notice>
+        {!cramped && undoNotice}
         <View style={reordering && styles.hidden}>
           <WordEntry
             languageTag={languageTag}
