@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAnnouncement } from '../lib/announce';
@@ -8,14 +8,14 @@ import { AppText } from './AppText';
 type Props = { message: string | null | undefined; id?: string };
 
 /** An inline error. It keeps its line while empty, so that nothing jumps when a message appears. */
-export function ErrorLine({ message, id }: Props): ReactElement {
+export const ErrorLine = memo(function ErrorLine({ message, id }: Props): ReactElement {
   useAnnouncement(message);
   return (
     <AppText id={id} aria-live="polite" variant="caption" tone="error" style={styles.line}>
       {message}
     </AppText>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: {

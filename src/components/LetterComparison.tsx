@@ -16,6 +16,7 @@ const FAULTS = ['wrong', 'missing', 'extra'] as const;
 const MOST_FITTED = 14;
 const MOST_LARGE = 10;
 const WIDEST_COLUMN = 34;
+const SIGN_SIZE = 16;
 
 const shown = (letter: string): string => (letter === ' ' ? '␣' : letter || ' ');
 const named = (letter: string): string => (letter === ' ' ? 'a space' : letter);
@@ -38,6 +39,7 @@ export function LetterComparison({ word, typed, languageTag, compact }: Props): 
   }
   const columns = markLetters(word, typed, languageTag);
   const fitted = columns.length * scale <= MOST_FITTED;
+  const column = [styles.column, fitted && styles.fitted];
   const letter = [styles.letter, (compact || columns.length * scale > MOST_LARGE) && styles.smallLetter];
   const legend = FAULTS.filter((fault) => columns.some(({ mark }) => mark === fault));
   return (
@@ -54,33 +56,30 @@ export function LetterComparison({ word, typed, languageTag, compact }: Props): 
           fitted && { maxWidth: columns.length * WIDEST_COLUMN * scale },
         ]}
       >
-        {columns.map(({ mark, expected, typed: given }, index) => (
-          <View
-            key={index}
-            testID={`letter-${mark}`}
-            style={[styles.column, fitted && styles.fitted, mark !== 'right' && styles.marked]}
-          >
-            <AppText
-              variant="word"
-              centred
-              style={[letter, mark !== 'right' && given !== '' && styles.fault]}
-            >
-              {shown(given)}
+        {columns.map(({ mark, expected, typed: given }, index) =>
+          mark === 'right' ? (
+            <AppText key={index} testID="letter-right" variant="word" centred style={[column, letter]}>
+              {`${shown(given)}\n${shown(expected)}`}
             </AppText>
-            {mark !== 'right' && (
-              <AppText variant="subheading" tone="error" centred style={styles.sign}>
+          ) : (
+            <View key={index} testID={`letter-${mark}`} style={[column, styles.marked]}>
+              <AppText variant="word" centred style={[letter, given !== '' && styles.fault]}>
+                {shown(given)}
+              </AppText>
+              <AppText
+                variant="subheading"
+                tone="error"
+                centred
+                style={[styles.sign, { marginVertical: (-SIGN_SIZE * scale) / 2 }]}
+              >
                 {SIGNS[mark]}
               </AppText>
-            )}
-            <AppText
-              variant="word"
-              centred
-              style={[letter, mark !== 'right' && expected !== '' && styles.fix]}
-            >
-              {shown(expected)}
-            </AppText>
-          </View>
-        ))}
+              <AppText variant="word" centred style={[letter, expected !== '' && styles.fix]}>
+                {shown(expected)}
+              </AppText>
+            </View>
+          ),
+        )}
       </View>
       <AppText variant="caption" tone="secondary">
         {['Typed on top.', ...legend.map((fault) => `${SIGNS[fault]}\u00a0${fault}`)].join('  ')}
@@ -94,7 +93,6 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 1, rowGap: space.m },
   rightToLeft: { flexDirection: 'row-reverse' },
   column: {
-    justifyContent: 'space-between',
     overflow: 'hidden',
     minWidth: 22,
     borderRadius: 6,
@@ -104,9 +102,10 @@ const styles = StyleSheet.create({
   },
   fitted: { flexGrow: 1, minWidth: 16 },
   marked: { borderColor: colours.error },
-  letter: { fontSize: 22, lineHeight: 34 },
-  smallLetter: { fontSize: 17, lineHeight: 26 },
-  sign: { fontSize: 16, lineHeight: 16 },
+  letter: { fontSize: 22, lineHeight: 46 },
+  smallLetter: { fontSize: 17, lineHeight: 38 },
+  // It lies over the seam between the two letters.
+  sign: { zIndex: 1, backgroundColor: colours.card, fontSize: SIGN_SIZE, lineHeight: SIGN_SIZE },
   fault: { backgroundColor: colours.wrong },
   fix: { backgroundColor: colours.right },
 });

@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import Volume from 'lucide-react-native/icons/volume-2';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -32,25 +32,31 @@ const WordRow = memo(function WordRow({
   onHear,
   onDelete,
 }: RowProps): ReactElement {
+  // The buttons are half of a row's cost, so they follow its word.
+  const hasButtons = useDeferredValue(true, false);
   return (
     <View style={[style, styles.placed, { top }]}>
       <Tappable aria-label={`Edit ${word.text}`} onPress={() => onEdit(word)} style={styles.face}>
         <WordLabel word={word} languageTag={languageTag} />
       </Tappable>
-      <IconButton
-        variant="plain"
-        label={`Hear ${word.text}`}
-        icon={Volume}
-        keepsFocus
-        onPress={() => onHear(word)}
-      />
-      <IconButton
-        variant="plain"
-        label={`Delete ${word.text}`}
-        icon={Trash}
-        keepsFocus
-        onPress={() => onDelete(word)}
-      />
+      {hasButtons && (
+        <>
+          <IconButton
+            variant="plain"
+            label={`Hear ${word.text}`}
+            icon={Volume}
+            keepsFocus
+            onPress={() => onHear(word)}
+          />
+          <IconButton
+            variant="plain"
+            label={`Delete ${word.text}`}
+            icon={Trash}
+            keepsFocus
+            onPress={() => onDelete(word)}
+          />
+        </>
+      )}
     </View>
   );
 });

@@ -128,6 +128,8 @@ export function restoreSkipped(text: string, languageTag: string): PastedWord[] 
 /** Whether text in the single Word field is better read as a list. It never throws. */
 export function holdsSeveralEntries(text: string, languageTag: string): boolean {
   if (refusal(text)) return true;
+  // Most typed words end here, without waiting for the reader's patterns to be compiled.
+  if (/^[\p{L}\p{M}]+$/u.test(text)) return false;
   const [line, second] = splitLines(text);
   if (!line || second) return Boolean(second);
   if (splitAtMarkers(line.text).some(({ marked }) => marked) && !/^\d+ |^-\S/.test(line.text)) return true;
