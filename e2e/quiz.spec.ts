@@ -225,3 +225,16 @@ test('the core path works by keyboard alone', async ({ app, page }) => {
   await use('Done');
   await expect(app.words).toHaveText(['ant', 'bee']);
 });
+
+test("the marked letters are in view above a phone's keyboard @once", async ({ app, page }) => {
+  await installVoices(page, ['en-GB']);
+  await app.startOffline();
+  await app.createList({ words: ['necessary'] });
+  await app.startQuiz('Ana');
+  await page.setViewportSize({ width: 360, height: 400 });
+  await app.submit('necessery');
+  await expect(page.getByTestId('letter-wrong')).toBeInViewport({ ratio: 1 });
+  await expect(app.button('Next')).toBeInViewport({ ratio: 1 });
+  await app.button('Cover it and type it again').click();
+  await expect(app.button('Hear again')).toBeVisible();
+});

@@ -21,15 +21,16 @@ export const FORM_WIDTH = 760;
 export function Page({ header, footer, children, scrolls = true, maxWidth = 1160 }: Props): ReactElement {
   const margin = useIsWide() ? space.xl : space.m;
   const column = [styles.column, { maxWidth, paddingHorizontal: margin }];
+  const content = [column, styles.content, Boolean(header) && styles.underHeader];
   return (
     <View role="main" style={styles.page}>
       {header ? <View style={[column, styles.header]}>{header}</View> : null}
       {scrolls ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[column, styles.content]}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={content}>
           {children}
         </ScrollView>
       ) : (
-        <View style={[column, styles.content, styles.fixed]}>{children}</View>
+        <View style={[content, styles.fixed]}>{children}</View>
       )}
       {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
     </View>
@@ -39,8 +40,9 @@ export function Page({ header, footer, children, scrolls = true, maxWidth = 1160
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colours.page },
   column: { alignSelf: 'center', width: '100%', gap: space.m },
-  header: { paddingTop: space.m, gap: space.s },
+  header: { paddingTop: space.m, paddingBottom: space.xs, gap: space.s },
   content: { flexGrow: 1, paddingVertical: space.m },
+  underHeader: { paddingTop: space.m - space.xs },
   fixed: { flex: 1 },
   footer: { paddingTop: space.xs, paddingBottom: space.m, gap: space.s },
 });

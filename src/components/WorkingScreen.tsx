@@ -1,9 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsWide, useWidthForText } from '../lib/layout';
 import { space } from '../lib/theme';
-import { AppText } from './AppText';
+import { AppText, BarText } from './AppText';
 import { BackHeader } from './BackHeader';
 import { Card } from './Card';
 import { Page } from './Page';
@@ -20,13 +20,25 @@ type Props = {
   done?: number;
   outcomes?: readonly boolean[];
   notices?: ReactNode;
-  /** The action card: beside the content when wide, above it when narrow. */
+  /** The action card: beside the content when wide, above it when narrow. `false` leaves it out. */
   actions: ReactNode;
   children: ReactNode;
   /** Stays in view below the cards. */
   footer?: ReactNode;
   scrolls?: boolean;
 };
+
+type HeadingProps = Pick<Props, 'title' | 'subtitle' | 'onBack'> & { place: string };
+
+const Heading = memo(function Heading({ place, ...header }: HeadingProps): ReactElement {
+  return (
+    <BackHeader {...header}>
+      <AppText variant="subheading" tone="secondary">
+        {place}
+      </AppText>
+    </BackHeader>
+  );
+});
 
 /** The layout of Quiz, Study and the games. */
 export function WorkingScreen({
@@ -51,16 +63,18 @@ export function WorkingScreen({
       footer={footer}
       header={
         <>
-          <BackHeader title={title} subtitle={subtitle} onBack={onBack}>
-            <AppText variant="subheading" tone="secondary">{`${current}/${total}`}</AppText>
-          </BackHeader>
+          <Heading title={title} subtitle={subtitle} onBack={onBack} place={`${current}/${total}`} />
           <SegmentedProgress done={done} total={total} outcomes={outcomes} />
         </>
       }
     >
       {notices}
       <View style={[styles.cards, wide && styles.sideBySide]}>
-        <Card style={wide ? { width: actionWidth } : styles.actionRow}>{actions}</Card>
+        {actions !== false && (
+          <Card style={wide ? { width: actionWidth } : styles.actionRow}>
+            <BarText>{actions}</BarText>
+          </Card>
+        )}
         <Card style={[styles.content, wide ? styles.wideContent : styles.narrowContent]}>{children}</Card>
       </View>
     </Page>

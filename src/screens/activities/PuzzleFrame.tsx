@@ -74,7 +74,7 @@ export function PuzzleFrame({
               {instruction}
             </AppText>
           </Opening>
-          <BarText>{actions}</BarText>
+          {actions}
         </>
       }
       footer={

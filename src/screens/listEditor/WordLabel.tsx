@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { useIsWide } from '../../lib/layout';
 import { useTextScale } from '../../lib/textScale';
 import { space } from '../../lib/theme';
 import { isRightToLeft } from '../../spelling/languages';
@@ -16,7 +17,9 @@ const LONG_WORD = 17;
 const RIGHT_TO_LEFT_MARK = '\u200f';
 
 export function WordLabel({ word, languageTag }: Props): ReactElement {
-  const long = word.text.length * useTextScale() > LONG_WORD;
+  const scale = useTextScale();
+  // A wide window is one that has grown with the text.
+  const long = word.text.length * (useIsWide() ? 1 : scale) > LONG_WORD;
   const rightToLeft = isRightToLeft(languageTag);
   const side = rightToLeft ? styles.right : styles.left;
   const facts = [

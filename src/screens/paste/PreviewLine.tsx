@@ -62,7 +62,7 @@ export const PreviewLine = memo(function PreviewLine({
             {skippedBecause}
           </AppText>
         </View>
-        <AppText variant="label" tone="accentText">
+        <AppText variant="label" tone="accentText" maxFontSizeMultiplier={1.3}>
           Restore
         </AppText>
       </Tappable>

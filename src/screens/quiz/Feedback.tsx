@@ -8,12 +8,17 @@ import { Button } from '../../components/Button';
 import { LetterComparison } from '../../components/LetterComparison';
 import { Row } from '../../components/Row';
 import { useAnnouncement } from '../../lib/announce';
+import { useIsWide } from '../../lib/layout';
+import { useTextScale } from '../../lib/textScale';
 import { colours, radius, space } from '../../lib/theme';
 import type { Word } from '../../spelling/model';
 import type { QuizEvent, QuizStep } from '../../spelling/quiz';
 import { letters } from '../../spelling/text';
 
 type Props = { step: QuizStep; word: Word; languageTag: string; onEvent(event: QuizEvent): void };
+
+/** A longer spelling takes a line of its own. */
+const FITS_BESIDE_NEXT = { narrow: 10, wide: 18 };
 
 /** What follows the answer field. The word is rendered only once it has been answered. */
 export function Feedback({ step, word, languageTag, onEvent }: Props): ReactElement {
@@ -25,6 +30,7 @@ export function Feedback({ step, word, languageTag, onEvent }: Props): ReactElem
         ? 'Correct'
         : `Not quite. It is spelled ${letters(word.text).join(', ')}`,
   );
+  const besideNext = word.text.length * useTextScale() <= FITS_BESIDE_NEXT[useIsWide() ? 'wide' : 'narrow'];
   const spelling = (
     <AppText variant="word" languageTag={languageTag} style={styles.spelling}>
       {word.text}
@@ -42,15 +48,16 @@ export function Feedback({ step, word, languageTag, onEvent }: Props): ReactElem
         )}
         {step.kind === 'wrong' && (
           <View testID="feedback" style={[styles.panel, styles.wrong]}>
-            <Row wrap style={styles.verdict}>
+            <Row>
               <View style={styles.grow}>
                 <AppText variant="label" tone="error">
                   Not quite. It is spelled
                 </AppText>
-                {spelling}
+                {besideNext && spelling}
               </View>
               <Button label="Next" keepsFocus onPress={() => onEvent({ type: 'movedOn' })} />
             </Row>
+            {!besideNext && spelling}
             {step.typed !== '' && (
               <LetterComparison word={word.text} typed={step.typed} languageTag={languageTag} />
             )}
@@ -87,8 +94,7 @@ const styles = StyleSheet.create({
     borderColor: colours.wrong,
     backgroundColor: colours.errorTint,
   },
-  verdict: { alignItems: 'flex-start' },
-  grow: { flexGrow: 1, maxWidth: '100%' },
+  grow: { flex: 1 },
   spelling: { flexShrink: 1, maxWidth: '100%', fontSize: 28, lineHeight: 40, textAlign: 'left' },
   start: { alignSelf: 'flex-start' },
 });

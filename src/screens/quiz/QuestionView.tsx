@@ -47,6 +47,8 @@ export function QuestionView({
   const wide = useIsWide();
   const cramped = useIsCramped();
   const roomy = wide && !cramped;
+  // Above a phone's keyboard, the marked letters need the room of everything else.
+  const lettersOnly = cramped && step.kind === 'wrong';
   const { current, total, outcomes } = quizProgress(quiz);
 
   useEffect(() => {
@@ -74,10 +76,14 @@ export function QuestionView({
       done={outcomes.length}
       outcomes={outcomes}
       notices={notices}
-      actions={<ListenControls word={word} languageTag={languageTag} audible={audible} onHear={hear} />}
+      actions={
+        (wide || !lettersOnly) && (
+          <ListenControls word={word} languageTag={languageTag} audible={audible} onHear={hear} />
+        )
+      }
     >
       <View style={styles.column}>
-        {picture ? !(cramped && step.kind === 'wrong') && picture(roomy ? 200 : 110) : roomy && mascot}
+        {picture ? !lettersOnly && picture(roomy ? 200 : 110) : roomy && mascot}
         <AnswerField step={step} languageTag={languageTag} accentKeys={accentKeys} onEvent={onEvent} />
         <Feedback step={step} word={word} languageTag={languageTag} onEvent={onEvent} />
         {!wide && !cramped && !picture && step.kind !== 'wrong' && mascot}

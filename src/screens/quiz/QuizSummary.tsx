@@ -90,7 +90,7 @@ export function QuizSummary({
         ListHeaderComponent={top}
         renderItem={({ item }) => (
           <Card style={styles.miss}>
-            <AppText variant="word" languageTag={languageTag}>
+            <AppText variant="word" languageTag={languageTag} style={styles.word}>
               {item.word}
             </AppText>
             <LetterComparison word={item.word} typed={item.typed} languageTag={languageTag} compact />
@@ -106,5 +106,6 @@ const styles = StyleSheet.create({
   result: { outlineWidth: 0, outlineStyle: 'solid' },
   buttons: { justifyContent: 'center' },
   heading: { marginTop: space.l },
+  word: { textAlign: 'left' },
   miss: { gap: space.xs, marginTop: space.s, paddingVertical: space.m },
 });
