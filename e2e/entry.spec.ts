@@ -100,6 +100,19 @@ test('a long list keeps its place under other screens, and a new word brings its
 
   await app.typeWords([words[60]]);
   await expect(app.text(words[60])).toBeInViewport();
+
+  // The window shrinks for a keyboard, after the last scroll event has come.
+  await page.waitForTimeout(500);
+  await page.setViewportSize({ width: page.viewportSize()!.width, height: 400 });
+  await expect(app.text(words[42])).toHaveCount(0);
+  const shown = () =>
+    app.words.evaluateAll((rows) =>
+      rows.some((row) => {
+        const { x, y, height } = row.getBoundingClientRect();
+        return document.elementFromPoint(x + 5, y + height / 2) === row;
+      }),
+    );
+  await expect.poll(shown).toBe(true);
 });
 
 test('a word that cannot be added gets a message and stays in the field', async ({ app, page }) => {

@@ -227,8 +227,6 @@ test('the core path works by keyboard alone', async ({ app, page }) => {
 });
 
 test("the marked letters are in view above a phone's keyboard @once", async ({ app, page }) => {
-  await installVoices(page, ['en-GB']);
-  await app.startOffline();
   await app.createList({ words: ['necessary'] });
   await app.startQuiz('Ana');
   await page.setViewportSize({ width: 360, height: 400 });

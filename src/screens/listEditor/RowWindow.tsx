@@ -12,8 +12,9 @@ type Props<Item> = {
   children(item: Item, top: number): ReactElement;
 };
 
-/** How many heights of the window are kept filled with rows. */
+/** How many heights of the window are kept filled with rows, and how many of those lie above the view. */
 const FILLED = 1.5;
+const ABOVE = 0.4;
 
 /**
  * A scrolling list of rows of one height that draws only those near the view. FlatList would do, but it
@@ -21,14 +22,14 @@ const FILLED = 1.5;
  */
 export function RowWindow<Item>({ items, rowHeight, end, empty, children }: Props<Item>): ReactElement {
   const scroller = useRef<ScrollView>(null);
-  const size = Math.ceil((FILLED * useWindowDimensions().height) / rowHeight);
-  const inRange = (row: number): number => Math.max(0, Math.min(row, items.length - size));
+  const windowRows = useWindowDimensions().height / rowHeight;
+  const size = Math.ceil(FILLED * windowRows);
 
-  const [wanted, setWanted] = useState(0);
+  const [topRow, setTopRow] = useState(0);
   const [drawnEnd, setDrawnEnd] = useState(end);
   if (end !== drawnEnd) {
     setDrawnEnd(end);
-    if (end > drawnEnd) setWanted(inRange(items.length));
+    if (end > drawnEnd) setTopRow(items.length);
   }
 
   const shownEnd = useRef(end);
@@ -38,15 +39,15 @@ export function RowWindow<Item>({ items, rowHeight, end, empty, children }: Prop
   // This scrolls in the new row's own frame. A phone, or a list that is hidden, has to wait for its new size.
   useLayoutEffect(showNewRows, [showNewRows]);
 
-  const first = inRange(wanted);
+  const first = Math.max(0, Math.min(topRow - Math.ceil(ABOVE * windowRows), items.length - size));
   return (
     <ScrollView
       ref={scroller}
       keyboardShouldPersistTaps="always"
       scrollEventThrottle={16}
       onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
-        const middle = (contentOffset.y + layoutMeasurement.height / 2) / rowHeight;
-        if (layoutMeasurement.height > 0) setWanted(inRange(Math.round(middle - size / 2)));
+        // A screen that is covered by another measures nothing on the web.
+        if (layoutMeasurement.height > 0) setTopRow(Math.floor(contentOffset.y / rowHeight));
       }}
       onContentSizeChange={(_width, height) => {
         if (height === 0) return;
