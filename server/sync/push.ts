@@ -1,7 +1,7 @@
 import type { ZodMiniType } from 'zod/mini';
 
 import { beats, canonical, clampStamp } from '../../src/spelling/merge';
-import { rowSchemas, TABLES, type Row, type TableName } from '../../src/spelling/model';
+import { NO_EXTRAS, rowSchemas, TABLES, type Row, type TableName } from '../../src/spelling/model';
 import type { Push, PushResult } from '../../src/spelling/syncMessages';
 import { fullMessage, hasRoom, type Ledger } from '../accounts/ledger';
 import { findRows, followParents, growthOf, storeRevisions, type Revision } from './entities';
@@ -17,12 +17,7 @@ const LEFT_OUT = {
   deletedAt: null,
   weekLabel: null,
   sourceShareCode: null,
-  phrase: null,
-  imageKey: null,
-  audioKey: null,
-  antonyms: [],
-  synonyms: [],
-  notes: null,
+  ...NO_EXTRAS,
   finishedAt: null,
 };
 

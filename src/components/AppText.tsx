@@ -1,7 +1,7 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { useScaledText } from '../lib/textScale';
+import { BAR_SCALE, useScaledText } from '../lib/textScale';
 import { colours, typeStyles } from '../lib/theme';
 import { webProps } from '../lib/webProps';
 
@@ -17,7 +17,6 @@ type Props = Omit<TextProps, 'allowFontScaling'> & {
   languageTag?: string;
 };
 
-const BAR_SCALE = 1.3;
 const MostScale = createContext<number | undefined>(undefined);
 
 /** Text in a bar that stays on the screen grows only a little, so that the content keeps its room. */

@@ -1,8 +1,9 @@
-import { Children, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { Children, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWidthForText } from '../lib/layout';
 import { space } from '../lib/theme';
+import { useMeasuredWidth } from '../lib/useMeasuredWidth';
 
 type Props = { children: ReactNode; minCardWidth?: number };
 
@@ -11,17 +12,11 @@ const FIRST_CARDS = 12;
 
 /** As many equal columns as fit. */
 export function CardGrid({ children, minCardWidth = 290 }: Props): ReactElement {
-  const [columns, setColumns] = useState(1);
+  const [width, onLayout] = useMeasuredWidth();
   const drawn = useDeferredValue(Infinity, FIRST_CARDS);
-  const cardWidth = useWidthForText(minCardWidth);
+  const columns = Math.max(1, Math.floor(width / useWidthForText(minCardWidth)));
   return (
-    <View
-      style={styles.grid}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A screen that is covered by another measures nothing on the web.
-        if (layout.width > 0) setColumns(Math.max(1, Math.floor(layout.width / cardWidth)));
-      }}
-    >
+    <View style={styles.grid} onLayout={onLayout}>
       {Children.map(
         children,
         (child, index) =>

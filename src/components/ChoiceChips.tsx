@@ -1,7 +1,8 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colours, radius, space, TOUCH_TARGET } from '../lib/theme';
+import { useMeasuredWidth } from '../lib/useMeasuredWidth';
 import { webProps } from '../lib/webProps';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
@@ -51,7 +52,8 @@ export function ChoiceChips<Value extends string | number>({
 }: Props<Value>): ReactElement {
   const chips = useRef<(View | null)[]>([]);
   const scroller = useRef<ScrollView>(null);
-  const [gap, setGap] = useState(DENSE_GAP);
+  const [lineWidth, onLayout] = useMeasuredWidth();
+  const gap = gapForLine(lineWidth);
   const chosenAt = choices.findIndex((choice) => choice.value === value);
 
   const group = (
@@ -106,10 +108,7 @@ export function ChoiceChips<Value extends string | number>({
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A screen that is covered by another measures nothing on the web.
-        if (layout.width > 0) setGap(gapForLine(layout.width));
-      }}
+      onLayout={onLayout}
       onContentSizeChange={(width) => {
         const x = (Math.max(chosenAt - SHOWN_BEFORE_CHOSEN, 0) * (width + gap)) / choices.length;
         scroller.current?.scrollTo({ x, animated: false });

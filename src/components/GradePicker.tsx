@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useIsCramped, useIsWide } from '../lib/layout';
+import { BAR_SCALE } from '../lib/textScale';
 import { LIMITS } from '../spelling/limits';
 import { gradeName, gradeSymbol } from '../spelling/wording';
 import { AppText } from './AppText';
@@ -20,7 +21,7 @@ export function GradePicker({ value, onChange }: Props): ReactElement {
   const cramped = useIsCramped();
   return (
     <Row>
-      <AppText variant="label" tone="secondary" maxFontSizeMultiplier={1.3}>
+      <AppText variant="label" tone="secondary" maxFontSizeMultiplier={BAR_SCALE}>
         Grade
       </AppText>
       <ChoiceChips

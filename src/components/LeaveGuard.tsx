@@ -4,29 +4,37 @@ import { View } from 'react-native';
 
 import { ConfirmInPlace } from './ConfirmInPlace';
 
-type Props = { unsaved: boolean; question?: string; stayLabel?: string };
+type Wording = { question?: string; stayLabel?: string };
+type QuestionProps = Wording & { onLeave(): void; onStay(): void };
 
-/** Asks before the screen closes on unsaved text. Place it where it cannot be scrolled out of sight. */
-export function LeaveGuard({
-  unsaved,
+export function LeaveQuestion({
   question = 'Leave without saving?',
   stayLabel = 'Keep editing',
-}: Props): ReactElement | null {
+  onLeave,
+  onStay,
+}: QuestionProps): ReactElement {
+  return (
+    <View>
+      <ConfirmInPlace
+        question={question}
+        confirmLabel="Discard"
+        cancelLabel={stayLabel}
+        onConfirm={onLeave}
+        onCancel={onStay}
+      />
+    </View>
+  );
+}
+
+/** Asks before the screen closes on unsaved text. Place it where it cannot be scrolled out of sight. */
+export function LeaveGuard({ unsaved, ...wording }: Wording & { unsaved: boolean }): ReactElement | null {
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
   usePreventRemove(unsaved, ({ data }) => setHeld(data.action));
   if (held && !unsaved) setHeld(null);
   return (
     held && (
-      <View>
-        <ConfirmInPlace
-          question={question}
-          confirmLabel="Discard"
-          cancelLabel={stayLabel}
-          onConfirm={() => navigation.dispatch(held)}
-          onCancel={() => setHeld(null)}
-        />
-      </View>
+      <LeaveQuestion {...wording} onLeave={() => navigation.dispatch(held)} onStay={() => setHeld(null)} />
     )
   );
 }

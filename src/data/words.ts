@@ -1,13 +1,11 @@
 import { RuleError } from '../spelling/fields';
 import { LIMITS } from '../spelling/limits';
-import type { NewWord, Word, WordContent } from '../spelling/model';
+import { NO_EXTRAS, type NewWord, type Word, type WordContent } from '../spelling/model';
 import { tidyWord } from '../spelling/text';
 import { POSITION_STEP, positionsAfterMove } from '../spelling/wordOrder';
 import { alreadyInList, LIST_FULL, LIST_GONE, WORD_GONE } from '../spelling/wording';
 import type { Scope, Sql, Transaction } from './database';
 import { deleteRows, findRow, newRow, saveRows, selectRows } from './rows';
-
-const NO_EXTRAS = { phrase: null, imageKey: null, audioKey: null, antonyms: [], synonyms: [], notes: null };
 
 export function selectWords({ ownerId }: Scope, sql: Sql, listId: string): Promise<Word[]> {
   return selectRows(sql, 'words', 'listId = ? AND deletedAt IS NULL AND ownerId = ? ORDER BY position, id', [

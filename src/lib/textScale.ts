@@ -7,6 +7,9 @@ import { typeStyles } from './theme';
 const MOST_SCALE = 2;
 const LARGEST_SIZE = 40;
 
+/** The most that a label grows where it shares its room with the content. */
+export const BAR_SCALE = 1.3;
+
 /** How many times its usual size the user's setting makes body text, from 1 to 2. */
 export function useTextScale(): number {
   return Math.min(Math.max(useFontScale(), 1), MOST_SCALE);

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Tappable, type TappableProps } from '../components/Tappable';
+import { BAR_SCALE } from '../lib/textScale';
 import { colours, space } from '../lib/theme';
 import { webProps } from '../lib/webProps';
 
@@ -21,7 +22,7 @@ export function SectionItem({ label, icon: Icon, active, style, ...rest }: Props
       <AppText
         variant={active ? 'label' : 'caption'}
         tone={active ? 'accentText' : 'muted'}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={BAR_SCALE}
       >
         {label}
       </AppText>

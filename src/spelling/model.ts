@@ -121,3 +121,13 @@ export type ActivityKind = ActivityResult['kind'];
 /** What an author supplies for a word. */
 export type WordContent = Omit<Word, keyof typeof synced | 'listId' | 'position'>;
 export type NewWord = Pick<WordContent, 'text' | 'gradeLevel'> & Partial<WordContent>;
+
+/** What a new word has in place of the fields that it leaves out. */
+export const NO_EXTRAS = {
+  phrase: null,
+  imageKey: null,
+  audioKey: null,
+  antonyms: [],
+  synonyms: [],
+  notes: null,
+};

@@ -11,6 +11,7 @@ import { Row } from '../../components/Row';
 import { useIsWide } from '../../lib/layout';
 import { useTextScale } from '../../lib/textScale';
 import { colours, radius, space, TOUCH_TARGET } from '../../lib/theme';
+import { useMeasuredWidth } from '../../lib/useMeasuredWidth';
 import type { SearchPuzzle } from '../../spelling/puzzles/puzzle';
 import { NEW_SEARCH, showWord, tapCell, type Search } from '../../spelling/puzzles/searching';
 import { counted } from '../../spelling/wording';
@@ -18,7 +19,6 @@ import { VERDICTS, type Feedback } from './FeedbackBar';
 import { LetterGrid } from './LetterGrid';
 import { PuzzleFrame, type Turn } from './PuzzleFrame';
 import { Reading } from './Reading';
-import { useMeasuredWidth } from './useMeasuredWidth';
 
 type Props = { puzzle: SearchPuzzle; turn: Turn };
 

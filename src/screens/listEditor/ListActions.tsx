@@ -10,6 +10,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { Tappable } from '../../components/Tappable';
+import { BAR_SCALE } from '../../lib/textScale';
 import { colours, radius, space } from '../../lib/theme';
 
 type Props = { listId: string; empty: boolean; asLinks?: boolean };
@@ -42,7 +43,7 @@ export const ListActions = memo(function ListActions({ listId, empty, asLinks }:
           style={[styles.tile, disabled && styles.disabled]}
         >
           <Icon size={20} color={disabled ? colours.muted : colours.accentText} />
-          <AppText variant="label" maxFontSizeMultiplier={1.3} tone={disabled ? 'muted' : 'accentText'}>
+          <AppText variant="label" maxFontSizeMultiplier={BAR_SCALE} tone={disabled ? 'muted' : 'accentText'}>
             {label}
           </AppText>
         </Tappable>

@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ConfirmInPlace } from '../../components/ConfirmInPlace';
 import { Field } from '../../components/Field';
-import { LeaveGuard } from '../../components/LeaveGuard';
+import { LeaveGuard, LeaveQuestion } from '../../components/LeaveGuard';
 import { Notice } from '../../components/Notice';
 import { failureMessage } from '../../components/useAction';
 import type { NewWord, Word } from '../../spelling/model';
@@ -78,17 +77,7 @@ export function PastePanel({ initialText, languageTag, listed, onAdd, onClose }:
   const questions = (
     <>
       <LeaveGuard unsaved={unsaved} question={LEAVE} />
-      {leaving && (
-        <View>
-          <ConfirmInPlace
-            question={LEAVE}
-            confirmLabel="Discard"
-            cancelLabel="Keep editing"
-            onConfirm={onClose}
-            onCancel={() => setLeaving(false)}
-          />
-        </View>
-      )}
+      {leaving && <LeaveQuestion question={LEAVE} onLeave={onClose} onStay={() => setLeaving(false)} />}
     </>
   );
 

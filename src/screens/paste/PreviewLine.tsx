@@ -8,7 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Tappable } from '../../components/Tappable';
-import { useScaledText, useTextScale } from '../../lib/textScale';
+import { BAR_SCALE, useScaledText, useTextScale } from '../../lib/textScale';
 import { colours, faces, radius, space, TOUCH_TARGET } from '../../lib/theme';
 import { webProps } from '../../lib/webProps';
 import { isRightToLeft } from '../../spelling/languages';
@@ -62,7 +62,7 @@ export const PreviewLine = memo(function PreviewLine({
             {skippedBecause}
           </AppText>
         </View>
-        <AppText variant="label" tone="accentText" maxFontSizeMultiplier={1.3}>
+        <AppText variant="label" tone="accentText" maxFontSizeMultiplier={BAR_SCALE}>
           Restore
         </AppText>
       </Tappable>

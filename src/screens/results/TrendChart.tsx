@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
 import type { TrendPoint } from '../../data/results';
 import { colours, typeStyles } from '../../lib/theme';
+import { useMeasuredWidth } from '../../lib/useMeasuredWidth';
 import { percentScore } from '../../spelling/scores';
 import { day, describeTrend } from './wording';
 
@@ -23,7 +24,7 @@ const LINE = 2.5;
 const heightOf = (percent: number): number => INSET + (1 - percent / 100) * (HEIGHT - 2 * INSET);
 
 export function TrendChart({ points }: Props): ReactElement {
-  const [width, setWidth] = useState(0);
+  const [width, onLayout] = useMeasuredWidth();
   const step = (width - 2 * INSET) / Math.max(points.length - 1, 1);
   const places = points.map(({ correct, total }, index) => {
     const x = points.length === 1 ? width / 2 : INSET + index * step;
@@ -49,7 +50,7 @@ export function TrendChart({ points }: Props): ReactElement {
             >{`${percent}%`}</AppText>
           ))}
         </View>
-        <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        <View style={styles.plot} onLayout={onLayout}>
           <View style={styles.picture}>
             {width > 0 && (
               <Svg

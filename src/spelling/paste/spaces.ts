@@ -16,10 +16,11 @@ function looseWords(entry: Entry): number {
 
 /** Spaces separate words when most entries have three or more, or when long runs hold most of the words. */
 export function guessSplitAtSpaces(items: Item[]): boolean {
-  const sizes = items.filter(isEntry).map((entry) => (isSplittable(entry) ? looseWords(entry) : 1));
-  const counts = items
-    .filter(isEntry)
-    .map((entry) => (isSplittable(entry) && !entry.marked ? tokens(entry.text).length : 1));
+  const entries = items.filter(isEntry);
+  const sizes = entries.map((entry) => (isSplittable(entry) ? looseWords(entry) : 1));
+  const counts = entries.map((entry) =>
+    isSplittable(entry) && !entry.marked ? tokens(entry.text).length : 1,
+  );
   // Rows of sight words are full of small words, so there the evidence is that no entry is short.
   const allLong = counts.length > 1 && counts.every((count) => count >= 4);
   const sum = (values: number[]): number => values.reduce((total, size) => total + size, 0);
